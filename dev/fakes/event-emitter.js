@@ -1,0 +1,12 @@
+export function createEventEmitter () {
+  const listeners = new Set()
+  return {
+    subscribe (listener) {
+      listeners.add(listener)
+      return () => { listeners.delete(listener) }
+    },
+    emitEvent (event) {
+      for (const listener of [...listeners]) listener(event)
+    }
+  }
+}

@@ -1,0 +1,34 @@
+import { createEventEmitter } from '#dev/fakes/event-emitter.js'
+
+const ACTIONS_BY_STATE = {
+  recording: ['pause', 'bookmark', 'stop'],
+  paused: ['resume', 'bookmark', 'stop'],
+  saving: []
+}
+
+export function createFakeNotificationService () {
+  const { subscribe, emitEvent } = createEventEmitter()
+  const history = []
+  const messages = []
+  const getCurrentNotification = () => history.at(-1) ?? null
+
+  return {
+    subscribe,
+    async showRecordingNotification (notification) {
+      history.push({ ...notification, actions: ACTIONS_BY_STATE[notification.state] })
+    },
+    async hideRecordingNotification () {
+      if (getCurrentNotification()) history.push(null)
+    },
+    async showMessageNotification (message) {
+      messages.push(message)
+    },
+
+    getCurrentNotification,
+    /** Returns each version of the recording notification in order; null marks its removal. */
+    getHistory: () => [...history],
+    getMessages: () => [...messages],
+    /** `type` is an action, or `open` for the body. A press can arrive after its action was removed, as on a phone. */
+    pressAction: type => emitEvent({ type })
+  }
+}

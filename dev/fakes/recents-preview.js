@@ -1,0 +1,7 @@
+export function createFakeRecentsPreview () {
+  let isHidden = false
+  return {
+    async setHideFromRecents (nextIsHidden) { isHidden = nextIsHidden },
+    isHidden: () => isHidden
+  }
+}
