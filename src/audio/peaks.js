@@ -1,0 +1,21 @@
+// A peak level is one byte per AAC frame, linear in decibels: 255 is full scale, 1 is about -90 dBFS or
+// less, and 0 means that every sample is zero. The native recorders use the same formula.
+
+export const MAX_PEAK_LEVEL = 255
+const RANGE_DB = 90
+
+/** `amplitude` is the largest absolute sample of a frame, from 0 to 1. */
+export function encodePeakLevel (amplitude) {
+  if (amplitude === 0) return 0
+  const peakLevel = Math.round(MAX_PEAK_LEVEL * (20 * Math.log10(amplitude) + RANGE_DB) / RANGE_DB)
+  return Math.min(MAX_PEAK_LEVEL, Math.max(1, peakLevel))
+}
+
+export function convertPeakLevelToDbfs (peakLevel) {
+  return peakLevel * RANGE_DB / MAX_PEAK_LEVEL - RANGE_DB
+}
+
+/** After a crash a peaks file can be shorter or longer than its segment. */
+export function fitPeaks (framePeaks, frameCount) {
+  return framePeaks.slice(0, frameCount).padEnd(frameCount, '\0')
+}
