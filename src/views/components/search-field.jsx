@@ -1,0 +1,38 @@
+import { Searchbar } from 'react-native-paper'
+
+import { IconButton } from '#views/components/icon-button.jsx'
+import { MIN_TARGET_SIZE } from '#views/styles/layout.js'
+import { createStylesHook, useTheme } from '#views/styles/theme.js'
+
+/** label is both the placeholder and the accessible name. */
+export function SearchField ({ label, value, onChangeText, style }) {
+  const styles = useStyles()
+  const { colors } = useTheme()
+  // Replaces Paper's clear button, which is smaller than the minimum target and stays focusable while invisible.
+  const renderClearButton = () => value !== '' && (
+    <IconButton icon='close' iconSize={20} color='textSecondary' label='Clear search' onPress={() => onChangeText('')} />
+  )
+
+  return (
+    <Searchbar
+      role='searchbox'
+      aria-label={label}
+      searchAccessibilityLabel='Search'
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      autoCapitalize='none'
+      autoCorrect={false}
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.accentText}
+      right={renderClearButton}
+      style={[styles.field, style]}
+      inputStyle={styles.input}
+    />
+  )
+}
+
+const useStyles = createStylesHook(colors => ({
+  field: { backgroundColor: colors.surfaceSecondary },
+  input: { minHeight: MIN_TARGET_SIZE, color: colors.textPrimary }
+}))

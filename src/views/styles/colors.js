@@ -1,0 +1,60 @@
+const SHARED_COLORS = {
+  transparent: 'transparent',
+  accentFill: '#D63418',
+  errorFill: '#B3261E',
+  onFill: '#FFFFFF',
+  selection: '#D6341866',
+  shadow: '#00000040',
+  displayCenter: '#24120B',
+  displayForeground: '#FF5A3C',
+  displaySecondary: '#CF5F47',
+  displayInactive: '#A84C38',
+  displayBorder: '#47211A',
+  displayHighlight: '#FFD9C7',
+  displayGlow: '#FF5A3C80',
+  displayScanLine: '#00000038'
+}
+
+export const LIGHT_COLORS = {
+  ...SHARED_COLORS,
+  background: '#F7F5F0',
+  surfaceSecondary: '#EFE8DC',
+  surfaceOverlay: '#FDFCF9',
+  textPrimary: '#22201C',
+  textSecondary: '#655F57',
+  border: '#CFC7B9',
+  divider: '#E6E0D4',
+  waveformFill: '#8F877B',
+  accentText: '#C42F15',
+  error: '#B3261E',
+  success: '#23733F',
+  inkFill: '#22201C',
+  onInk: '#F7F5F0',
+  accentOnInk: '#FF9C85',
+  pressedOverlay: '#8F877B33',
+  backdrop: '#14110E80',
+  displayBackground: '#140B07',
+  displayOutline: '#140B07'
+}
+
+export const DARK_COLORS = {
+  ...SHARED_COLORS,
+  background: '#1B1815',
+  surfaceSecondary: '#27231F',
+  surfaceOverlay: '#2B2622',
+  textPrimary: '#EFE9DF',
+  textSecondary: '#AAA196',
+  border: '#4A433B',
+  divider: '#302B26',
+  waveformFill: '#857C70',
+  accentText: '#FF7357',
+  error: '#FF8A7D',
+  success: '#6FCF8F',
+  inkFill: '#EFE9DF',
+  onInk: '#1B1815',
+  accentOnInk: '#B02A12',
+  pressedOverlay: '#857C7040',
+  backdrop: '#000000A6',
+  displayBackground: '#0B0604',
+  displayOutline: SHARED_COLORS.displayBorder
+}
