@@ -6,7 +6,7 @@ import { createLevelGenerator } from '#dev/fakes/synthetic-levels.js'
 const CAPTURE_INTERVAL_MS = 50
 const MAX_BATCH_DURATION_MS = 30_000
 
-const DEFAULT_CAPABILITIES = {
+export const DEFAULT_CAPABILITIES = {
   effects: { noiseSuppression: true, echoCancellation: true, autoGain: true },
   micSources: ['default', 'voice_recognition', 'camcorder', 'unprocessed'],
   channelCounts: [1, 2],
