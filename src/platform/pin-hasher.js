@@ -1,0 +1,3 @@
+export function createPinHasher ({ privacyModule }) {
+  return { derivePinHash: (pin, salt) => privacyModule.derivePinHash(pin, salt) }
+}

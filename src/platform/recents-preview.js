@@ -1,0 +1,3 @@
+export function createRecentsPreview ({ privacyModule }) {
+  return { setHideFromRecents: isHidden => privacyModule.setHideFromRecents(isHidden) }
+}
