@@ -1,8 +1,13 @@
 import { Searchbar } from 'react-native-paper'
 
+import { Icon } from '#views/components/icon.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { MIN_TARGET_SIZE } from '#views/styles/layout.js'
 import { createStylesHook, useTheme } from '#views/styles/theme.js'
+
+function renderSearchIcon () {
+  return <Icon name='magnify' size={22} color='textSecondary' />
+}
 
 /** label is both the placeholder and the accessible name. */
 export function SearchField ({ label, value, onChangeText, style }) {
@@ -17,6 +22,7 @@ export function SearchField ({ label, value, onChangeText, style }) {
     <Searchbar
       role='searchbox'
       aria-label={label}
+      icon={renderSearchIcon}
       searchAccessibilityLabel='Search'
       placeholder={label}
       value={value}

@@ -78,6 +78,7 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: SPACING.md,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.textPrimary,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.textPrimary
   },
