@@ -5,11 +5,15 @@ import { SAMPLES_PER_FRAME } from '#audio/frame-time.js'
 import { encodePeakLevel } from '#audio/peaks.js'
 import { createAdtsHeader } from '#dev/fakes/adts-header.js'
 
+// Two frames per batch give level events at about the native recorder's rate of 20 Hz.
+const FRAMES_PER_BATCH = 2
+
 // Chromium on Linux has no AAC encoder of its own.
 registerAacEncoder()
 
 /** `encodeSamples` takes one frame of interleaved samples; `onFrames` receives ADTS frames with their peak bytes. */
 export async function createAacEncoder ({ sampleRateHz, channels, bitrateKbps, onFrames }) {
+  const pendingFrames = []
   const pendingPeakLevels = []
   let frameCount = 0
   let queueTail = Promise.resolve()
@@ -18,8 +22,10 @@ export async function createAacEncoder ({ sampleRateHz, channels, bitrateKbps, o
     codec: 'aac',
     bitrate: bitrateKbps * 1000,
     onEncodedPacket ({ data }) {
-      const frame = createAdtsHeader({ sampleRateHz, channels, payloadLength: data.length }) + String.fromCharCode(...data)
-      onFrames({ frames: [frame], framePeaks: String.fromCharCode(pendingPeakLevels.shift() ?? 0) })
+      pendingFrames.push(createAdtsHeader({ sampleRateHz, channels, payloadLength: data.length }) + String.fromCharCode(...data))
+      if (pendingFrames.length < FRAMES_PER_BATCH) return
+      const framePeaks = String.fromCharCode(...pendingPeakLevels.splice(0, FRAMES_PER_BATCH))
+      onFrames({ frames: pendingFrames.splice(0), framePeaks })
     }
   })
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target: new NullTarget() })

@@ -23,7 +23,7 @@ export function createBrowserAudioPlayer ({ fileSystem }) {
       if (error.name !== 'AbortError') onError(error)
     })
     const reportProgress = useEffectEvent(() => {
-      if (!audio.seeking) onProgress(Math.round(audio.currentTime * 1000))
+      if (!audio.seeking && !audio.ended) onProgress(Math.round(audio.currentTime * 1000))
     })
     const handleEvent = useEffectEvent(({ type }) => {
       if (type === 'error') onError(new Error(audio.error.message))

@@ -1,5 +1,3 @@
-import { v4 as createUuid } from 'uuid'
-
 import { convertMsToFrames } from '#audio/frame-time.js'
 import { joinSegments } from '#audio/join-segments.js'
 import { computeWaveformPeaks } from '#audio/waveform.js'
@@ -18,7 +16,7 @@ function createFramePeaks ({ name, durationMs, sampleRateHz }) {
  * `omitAudio`, `omitPeaks`, `isPadded` (the file has the size of the real bitrate) and `framePeaks` (a binary string).
  */
 export function createRecording (overrides = {}) {
-  const id = overrides.id ?? createUuid()
+  const id = overrides.id ?? crypto.randomUUID()
   const recording = {
     id,
     name: 'Recording',
