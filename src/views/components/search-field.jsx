@@ -40,5 +40,5 @@ export function SearchField ({ label, value, onChangeText, style }) {
 
 const useStyles = createStylesHook(colors => ({
   field: { backgroundColor: colors.surfaceSecondary },
-  input: { minHeight: MIN_TARGET_SIZE, color: colors.textPrimary }
+  input: { minWidth: 0, minHeight: MIN_TARGET_SIZE, color: colors.textPrimary }
 }))
