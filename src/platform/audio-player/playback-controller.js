@@ -91,8 +91,11 @@ export function createPlaybackController ({ initialProps, getVideo }) {
     onSeek: ({ seekTime }) => confirmSeek(seekTime),
     onProgress ({ currentTime }) {
       confirmSeek(currentTime)
-      if (sourceState !== 'ready' || isSeekPending) return
-      positionMs = convertSecondsToMs(currentTime)
+      const currentMs = convertSecondsToMs(currentTime)
+      // Seeks use 32-bit seconds and can land just short of the target, which would repeat a skip over silence.
+      const isShortOfTarget = currentMs < positionMs && positionMs - currentMs <= SEEK_TOLERANCE_MS
+      if (sourceState !== 'ready' || isSeekPending || isShortOfTarget) return
+      positionMs = currentMs
       props.onProgress(positionMs)
     },
     onEnd () {
@@ -104,7 +107,7 @@ export function createPlaybackController ({ initialProps, getVideo }) {
       if (isSourceOutdated()) return loadSource()
       setSourceState('failed')
       // The native message can contain the file path, so only the code is passed on.
-      props.onError(new Error(`Playback failed with native code ${error.errorCode ?? error.code}`))
+      props.onError(new Error(`Playback failed with native code ${error.errorCode ?? error.code ?? 'unknown'}`))
     },
     // Android only emits these two: it keeps playing through a call and after headphones are unplugged.
     onAudioFocusChanged ({ hasAudioFocus }) {

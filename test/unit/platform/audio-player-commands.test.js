@@ -120,6 +120,15 @@ describe('position', () => {
     expect(player.onProgress.mock.calls).toEqual([[60_100]])
   })
 
+  test('a seek that lands just short of the cue reports no earlier position', async () => {
+    const player = await renderLoadedPlayer()
+    player.setProps({ cue: { positionMs: 12_345 } })
+
+    await player.emitEvents(createProgressEvent(12.344), createProgressEvent(12.444))
+
+    expect(player.onProgress.mock.calls).toEqual([[12_444]])
+  })
+
   test('only the seek event of the latest cue lets progress through', async () => {
     const player = await renderLoadedPlayer()
     player.setProps({ cue: { positionMs: 10_000 } })
