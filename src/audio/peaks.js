@@ -6,8 +6,11 @@ const RANGE_DB = 90
 
 /** `amplitude` is the largest absolute sample of a frame, from 0 to 1. */
 export function encodePeakLevel (amplitude) {
-  if (amplitude === 0) return 0
-  const peakLevel = Math.round(MAX_PEAK_LEVEL * (20 * Math.log10(amplitude) + RANGE_DB) / RANGE_DB)
+  return amplitude === 0 ? 0 : convertDbfsToPeakLevel(20 * Math.log10(amplitude))
+}
+
+export function convertDbfsToPeakLevel (dbfs) {
+  const peakLevel = Math.round(MAX_PEAK_LEVEL * (dbfs + RANGE_DB) / RANGE_DB)
   return Math.min(MAX_PEAK_LEVEL, Math.max(1, peakLevel))
 }
 
