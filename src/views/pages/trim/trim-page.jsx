@@ -1,0 +1,13 @@
+import { useDispatch } from 'react-redux'
+import { useParams } from 'react-router-native'
+
+import { getTrimPath } from '#core/navigation/routes.js'
+import { pageClosed } from '#core/navigation/slice.js'
+import { PageFrame } from '#views/components/page-frame.jsx'
+import { PageHeader } from '#views/components/page-header.jsx'
+
+export function TrimPage () {
+  const dispatch = useDispatch()
+  const { recordingId } = useParams()
+  return <PageFrame><PageHeader title='Trim' onBack={() => dispatch(pageClosed(getTrimPath(recordingId)))} /></PageFrame>
+}
