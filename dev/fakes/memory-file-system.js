@@ -38,7 +38,9 @@ export function createMemoryFileSystem ({ contentByPath = new Map(), onChange } 
   const volume = {
     getEntry (path) {
       const content = contentByPath.get(path)
-      return content === undefined ? null : { size: content?.length ?? 0, isDirectory: content === DIRECTORY_CONTENT }
+      if (content === undefined) return null
+      // This volume keeps no modification times.
+      return { size: content?.length ?? 0, mtime: new Date(), isDirectory: content === DIRECTORY_CONTENT }
     },
     readBase64: (path, position, length) => btoa(contentByPath.get(path).slice(position, position + length)),
     writeBase64 (path, data, position) {

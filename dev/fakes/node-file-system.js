@@ -15,7 +15,7 @@ function withDescriptor (path, flags, operation) {
 const nodeVolume = {
   getEntry (path) {
     const stats = fs.statSync(path, { throwIfNoEntry: false })
-    return stats ? { size: stats.isDirectory() ? 0 : stats.size, isDirectory: stats.isDirectory() } : null
+    return stats ? { size: stats.isDirectory() ? 0 : stats.size, mtime: stats.mtime, isDirectory: stats.isDirectory() } : null
   },
   readBase64 (path, position, length) {
     const buffer = Buffer.allocUnsafe(length)

@@ -98,8 +98,8 @@ export function createSimulatedFileSystem ({ volume, rootDirectory }) {
       if (!requireEntry(path).isDirectory) throw createFileError('ENOTDIR', path)
       // The phone returns entries unsorted; descending order exposes a caller that relies on ascending order.
       return volume.listNames(path).sort().reverse().map(name => {
-        const { size, isDirectory } = requireEntry(`${path}/${name}`)
-        return { name, path: `${path}/${name}`, size, isFile: () => !isDirectory, isDirectory: () => isDirectory }
+        const { size, mtime, isDirectory } = requireEntry(`${path}/${name}`)
+        return { name, path: `${path}/${name}`, size, mtime, isFile: () => !isDirectory, isDirectory: () => isDirectory }
       })
     },
     mkdir: async path => volume.createDirectory(path),

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { formatTimer } from '#core/format-duration.js'
+import { selectRecording } from '#core/library/selectors.js'
+import { selectElapsedMs } from '#core/recorder/meter-slice.js'
+import { selectRecorder, selectRecorderPhase } from '#core/recorder/slice.js'
+import { DisplayPanel } from '#views/components/display-panel.jsx'
+import { DisplayStatus } from '#views/components/display-status.jsx'
+import { DisplayText } from '#views/components/display-text.jsx'
+import { formatSpokenDuration, formatTenths } from '#views/formatting/durations.js'
+import { formatChannels, formatSampleRate } from '#views/formatting/quantities.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
+import { SPACING } from '#views/styles/layout.js'
+
+import { LevelMeter } from './level-meter.jsx'
+import { RollingWaveform } from './rolling-waveform.jsx'
+
+const PHASE_LABELS = { starting: 'Starting', recording: 'Recording', paused: 'Paused', finalizing: 'Stopped', idle: 'Stopped' }
+const QUALITY_LABELS = { standard: 'Standard', high: 'High', max: 'Max', custom: 'Custom' }
+const TIMER_GLYPH_WIDTH = 42
+const NO_BOOKMARKS = []
+
+const selectBookmarks = state => selectRecording(state, selectRecorder(state).recordingId)?.bookmarks ?? NO_BOOKMARKS
+
+function formatQuality ({ qualityName, sampleRateHz, channels }) {
+  return `${QUALITY_LABELS[qualityName]} · ${formatSampleRate(sampleRateHz)} ${formatChannels(channels)}`
+}
+
+export function RecordingDisplay ({ isCompact }) {
+  const phase = useSelector(selectRecorderPhase)
+  const format = useSelector(state => selectRecorder(state).format)
+  const bookmarks = useSelector(selectBookmarks)
+  const { width, onLayout } = useLayoutSize()
+  const isLive = phase === 'recording'
+  // The screen reader would be recorded, so the start of a recording is not announced.
+  useAnnouncement(phase === 'paused' ? PHASE_LABELS.paused : null)
+  useAnnouncement(bookmarks.length > 0 ? `${bookmarks.at(-1).label} added` : null)
+
+  return (
+    <DisplayPanel onLayout={onLayout} style={styles.panel}>
+      <View style={[styles.labels, isCompact && styles.compactLabels]}>
+        <DisplayStatus label={PHASE_LABELS[phase]} isLive={isLive} />
+        {format && <DisplayText color='displaySecondary'>{formatQuality(format)}</DisplayText>}
+      </View>
+      <View style={[styles.timerArea, !isCompact && styles.regularTimerArea]}>
+        <ElapsedTime panelWidth={width} />
+      </View>
+      <RollingWaveform sampleRateHz={format?.sampleRateHz} bookmarks={bookmarks} isLive={isLive} style={styles.waveform} />
+      <LevelMeter isLive={isLive} style={[styles.meter, isCompact && styles.compactMeter]} />
+    </DisplayPanel>
+  )
+}
+
+function ElapsedTime ({ panelWidth }) {
+  const elapsedMs = useSelector(state => Math.floor(selectElapsedMs(state) / 100) * 100)
+  const timerText = formatTimer(elapsedMs)
+  const hasRoom = glyphCount => panelWidth === 0 || glyphCount * TIMER_GLYPH_WIDTH + SPACING.lg <= panelWidth
+
+  return (
+    <View accessible role='timer' aria-label={formatSpokenDuration(elapsedMs)} style={styles.timer}>
+      <DisplayText variant={hasRoom(timerText.length) ? 'displayTimer' : 'displayLarge'} hasGlow>{timerText}</DisplayText>
+      {hasRoom(timerText.length + 1) && (
+        <DisplayText variant='displayLarge' color='displaySecondary' maxFontSizeMultiplier={1}>{formatTenths(elapsedMs)}</DisplayText>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md, padding: SPACING.lg, paddingBottom: 0 },
+  compactLabels: { paddingTop: SPACING.md, paddingHorizontal: SPACING.md },
+  timerArea: { alignItems: 'center', justifyContent: 'center' },
+  regularTimerArea: { flexGrow: 2 },
+  timer: { flexDirection: 'row', alignItems: 'baseline', direction: 'ltr' },
+  waveform: { flexGrow: 4, minHeight: 56 },
+  meter: { margin: SPACING.lg, marginTop: SPACING.xxl },
+  compactMeter: { margin: SPACING.md, marginTop: SPACING.sm }
+})

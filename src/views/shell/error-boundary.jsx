@@ -1,0 +1,19 @@
+import { Component } from 'react'
+
+/** Shows renderFallback(retry) in place of children that threw while rendering. */
+export class ErrorBoundary extends Component {
+  state = { hasError: false }
+
+  static getDerivedStateFromError () {
+    return { hasError: true }
+  }
+
+  componentDidCatch (error) {
+    this.props.onError(error)
+  }
+
+  render () {
+    const { children, renderFallback } = this.props
+    return this.state.hasError ? renderFallback(() => this.setState({ hasError: false })) : children
+  }
+}
