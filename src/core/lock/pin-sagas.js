@@ -17,6 +17,8 @@ const PIN_PATTERN = new RegExp(`^\\d{${MIN_PIN_LENGTH},${MAX_PIN_LENGTH}}$`)
 
 const selectLockoutUntil = state => selectSettings(state).lockoutUntil
 
+export const selectRemainingAttemptCount = state => Math.max(0, MAX_FAILED_PIN_COUNT - selectSettings(state).failedPinCount)
+
 export function isValidPin (pin) {
   return PIN_PATTERN.test(pin)
 }

@@ -1,4 +1,4 @@
-import { call, put, race, select, take } from 'redux-saga/effects'
+import { call, delay, put, race, select, take } from 'redux-saga/effects'
 
 import { ROUTES } from '#core/navigation/routes.js'
 import { pageClosed, pageOpened, selectCurrentPath } from '#core/navigation/slice.js'
@@ -8,6 +8,8 @@ import { selectSettings, settingsChanged } from '#core/settings/slice.js'
 import { checkPin, createPinHash, isValidPin } from './pin-sagas.js'
 import { pinStepChanged, setupPinSubmitted } from './pin-setup-slice.js'
 import { pinCheckFinished } from './slice.js'
+
+export const RESULT_DURATION_MS = 800
 
 function * takeValidPin () {
   const { payload: pin } = yield take(action => setupPinSubmitted.match(action) && isValidPin(action.payload))
@@ -40,12 +42,17 @@ function * runSetupSteps (mode) {
   return mode === 'enable' ? { ...pinFields, lockEnabled: true, hideFromRecents: true } : pinFields
 }
 
+function * completeSetup (mode) {
+  yield put(settingsChanged(yield call(runSetupSteps, mode)))
+  yield put(pinStepChanged({ step: 'done' }))
+  yield delay(RESULT_DURATION_MS)
+}
+
 export function * runPinSetup ({ payload: mode }) {
   yield put(pinCheckFinished({ isPinWrong: false }))
   yield put(pageOpened(ROUTES.pin))
   try {
-    const [changes] = yield race([call(runSetupSteps, mode), call(waitUntil, state => selectCurrentPath(state) !== ROUTES.pin)])
-    if (changes) yield put(settingsChanged(changes))
+    yield race([call(completeSetup, mode), call(waitUntil, state => selectCurrentPath(state) !== ROUTES.pin)])
   } finally {
     yield put(pageClosed(ROUTES.pin))
   }

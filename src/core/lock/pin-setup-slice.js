@@ -11,7 +11,7 @@ const slice = createSlice({
   name: 'pinSetup',
   initialState: {
     mode: 'enable',
-    // 'current', 'new', 'confirm' or 'saving'.
+    // 'current', 'new', 'confirm', 'saving' or 'done'.
     step: 'new',
     hasMismatch: false
   },

@@ -58,3 +58,8 @@ export const selectRecordingOptions = createLastResultSelector([selectSettings, 
   const bitrateKbps = getBitrateKbps(qualityPreset, sampleRateHz, channels)
   return { sampleRateHz, channels, bitrateKbps, micSource, noiseSuppression, echoCancellation, autoGain }
 })
+
+/** Whether the combined voice processing of this device is on, which forces mono and permits auto gain. */
+export function selectIsVoiceProcessingOn (state) {
+  return Boolean(selectCapabilities(state)?.hasCombinedVoiceProcessing) && selectRecordingOptions(state).noiseSuppression
+}

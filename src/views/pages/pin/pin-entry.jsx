@@ -1,0 +1,76 @@
+// The typed digits exist only in this component's state, until they are submitted or the app leaves the foreground.
+
+import { useState } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectIsInForeground } from '#core/app/slice.js'
+import { isValidPin, MAX_PIN_LENGTH, selectRemainingAttemptCount } from '#core/lock/pin-sagas.js'
+import { selectLock } from '#core/lock/slice.js'
+import { formatCount } from '#views/formatting/quantities.js'
+import { PAGE_MARGIN, SPACING } from '#views/styles/layout.js'
+
+import { PinDisplay } from './pin-display.jsx'
+import { PinKeypad } from './pin-keypad.jsx'
+
+const MAX_COLUMN_WIDTH = 420
+const MAX_COLUMN_HEIGHT = 780
+const MIN_STACKED_WINDOW_HEIGHT = 560
+
+/**
+ * The PIN display and keypad, with children between them. It shows a wrong PIN and the cooldown by itself;
+ * error is any other `{ status, detail }` to show until the next digit is typed.
+ */
+export function PinEntry ({ headline, prompt, error, isBusy = false, onSubmit, children }) {
+  const [pin, setPin] = useState('')
+  const { width, height } = useWindowDimensions()
+  const { isCheckingPin, isPinWrong, cooldownSeconds } = useSelector(selectLock)
+  const remainingAttemptCount = useSelector(selectRemainingAttemptCount)
+  const isInForeground = useSelector(selectIsInForeground)
+  if (!isInForeground && pin !== '') setPin('')
+
+  const isSideBySide = width > height && height < MIN_STACKED_WINDOW_HEIGHT
+  const wrongPinError = isPinWrong ? { status: 'Wrong PIN', detail: `${formatCount(remainingAttemptCount, 'attempt')} left` } : null
+
+  function submitPin () {
+    setPin('')
+    onSubmit(pin)
+  }
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
+      <View style={isSideBySide ? styles.row : styles.column}>
+        <View style={[styles.prompt, isSideBySide && styles.half]}>
+          <PinDisplay
+            headline={headline}
+            prompt={isCheckingPin ? 'Checking' : prompt}
+            error={pin === '' ? wrongPinError ?? error : null}
+            digitCount={pin.length}
+            cooldownSeconds={cooldownSeconds}
+          />
+          <View style={styles.extras}>{children}</View>
+        </View>
+        <PinKeypad
+          isDisabled={cooldownSeconds > 0}
+          isBusy={isBusy || isCheckingPin}
+          canDelete={pin !== ''}
+          canSubmit={isValidPin(pin)}
+          onDigit={digit => setPin(current => (current + digit).slice(0, MAX_PIN_LENGTH))}
+          onDelete={() => setPin(current => current.slice(0, -1))}
+          onClear={() => setPin('')}
+          onSubmit={submitPin}
+          style={isSideBySide && styles.half}
+        />
+      </View>
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: PAGE_MARGIN },
+  column: { flexGrow: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, maxHeight: MAX_COLUMN_HEIGHT, gap: SPACING.sm },
+  row: { flexGrow: 1, flexDirection: 'row', width: '100%', maxWidth: 2 * MAX_COLUMN_WIDTH, gap: SPACING.lg },
+  half: { flexGrow: 1, flexBasis: 0 },
+  prompt: { flexGrow: 1, gap: SPACING.sm },
+  extras: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm }
+})
