@@ -61,3 +61,8 @@ export const selectListedCount = state => selectListedRecordings(state).length
 const selectSelectedIdSet = createLastResultSelector([selectSelectedIds], selectedIds => new Set(selectedIds))
 
 export const selectIsSelected = (state, recordingId) => selectSelectedIdSet(state).has(recordingId)
+
+export const selectAreAllMatchesSelected = createLastResultSelector(
+  [selectMatchingIds, selectSelectedIdSet],
+  (matchingIds, selectedIds) => matchingIds.length > 0 && matchingIds.every(id => selectedIds.has(id))
+)

@@ -53,10 +53,12 @@ const slice = createSlice({
   selectors: {
     selectSearchText: state => state.searchText,
     selectSortOrder: state => state.sortOrder,
-    selectSelectedIds: state => state.selectedIds
+    selectSelectedIds: state => state.selectedIds,
+    selectIsSelecting: state => state.selectedIds !== null,
+    selectSelectedCount: state => state.selectedIds?.length ?? 0
   }
 })
 
 export const listReducer = slice.reducer
 export const { searchTextChanged, sortOrderChanged, selectionChanged, selectionToggled, selectionEnded } = slice.actions
-export const { selectSearchText, selectSortOrder, selectSelectedIds } = slice.selectors
+export const { selectSearchText, selectSortOrder, selectSelectedIds, selectIsSelecting, selectSelectedCount } = slice.selectors

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { formatDuration, MS_PER_SECOND } from '#core/format-duration.js'
+import { selectRecording } from '#core/library/selectors.js'
+import { selectPlaybackPositionMs } from '#core/player/position-slice.js'
+import { pauseRequested, playbackStopped, playerOpened, playRequested, selectIsPlaying } from '#core/player/slice.js'
+import { DisplayPanel } from '#views/components/display-panel.jsx'
+import { DisplayText } from '#views/components/display-text.jsx'
+import { IconButton } from '#views/components/icon-button.jsx'
+import { ProgressBar } from '#views/components/progress-bar.jsx'
+import { Touchable } from '#views/components/touchable.jsx'
+import { SPACING } from '#views/styles/layout.js'
+
+import { useVisibleSelector } from './use-visible-selector.js'
+
+const MAX_NAME_SCALE = 1.5
+
+export function PlayingBar ({ recordingId }) {
+  const dispatch = useDispatch()
+  const isPlaying = useSelector(selectIsPlaying)
+  const name = useSelector(state => selectRecording(state, recordingId)?.name)
+  const durationMs = useSelector(state => selectRecording(state, recordingId)?.durationMs)
+
+  return (
+    <DisplayPanel style={styles.bar}>
+      <Touchable label={`Open player, ${name}`} feedback='fade' onPress={() => dispatch(playerOpened(recordingId))} style={styles.summary}>
+        <DisplayText variant='small' hasGlow={false} numberOfLines={1} maxFontSizeMultiplier={MAX_NAME_SCALE} style={styles.name}>
+          {name}
+        </DisplayText>
+        <PositionText durationMs={durationMs} />
+      </Touchable>
+      {!isPlaying && (
+        <IconButton icon='close' iconSize={20} color='displaySecondary' label='Close player' onPress={() => dispatch(playbackStopped())} />
+      )}
+      <IconButton
+        icon={isPlaying ? 'pause' : 'play'}
+        iconSize={28}
+        color='displayForeground'
+        label={isPlaying ? 'Pause' : 'Play'}
+        onPress={() => dispatch(isPlaying ? pauseRequested() : playRequested())}
+        style={styles.toggle}
+      />
+      <PositionLine durationMs={durationMs} />
+    </DisplayPanel>
+  )
+}
+
+/** Rounded down to seconds, so that the bar renders once a second. */
+function usePositionMs () {
+  return useVisibleSelector(state => MS_PER_SECOND * Math.floor(selectPlaybackPositionMs(state) / MS_PER_SECOND))
+}
+
+function PositionText ({ durationMs }) {
+  const positionMs = usePositionMs()
+  return <DisplayText color='displaySecondary' numberOfLines={1}>{`${formatDuration(positionMs)} / ${formatDuration(durationMs)}`}</DisplayText>
+}
+
+function PositionLine ({ durationMs }) {
+  const positionMs = usePositionMs()
+  return (
+    <View aria-hidden style={styles.line}>
+      <ProgressBar label='Position' progress={positionMs / durationMs} height={2} color='displayForeground' trackColor='displayBorder' />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', minHeight: 60 },
+  summary: { flex: 1, alignItems: 'flex-start', justifyContent: 'center', paddingStart: SPACING.md, paddingVertical: SPACING.sm },
+  name: { maxWidth: '100%' },
+  toggle: { width: 56 },
+  // Time runs from left to right in every language.
+  line: { position: 'absolute', left: 0, right: 0, bottom: 0, direction: 'ltr', pointerEvents: 'none' }
+})

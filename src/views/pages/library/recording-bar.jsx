@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { formatTimer } from '#core/format-duration.js'
+import { selectElapsedMs } from '#core/recorder/meter-slice.js'
+import { recordingPageRequested, selectRecorderPhase } from '#core/recorder/slice.js'
+import { DisplayPanel } from '#views/components/display-panel.jsx'
+import { DisplayStatus } from '#views/components/display-status.jsx'
+import { DisplayText } from '#views/components/display-text.jsx'
+import { Icon } from '#views/components/icon.jsx'
+import { Touchable } from '#views/components/touchable.jsx'
+import { SPACING } from '#views/styles/layout.js'
+
+import { useVisibleSelector } from './use-visible-selector.js'
+
+/** Replaces the Record button during a recording, and leads back to the Recording page. */
+export function RecordingBar () {
+  const dispatch = useDispatch()
+  const isPaused = useSelector(state => selectRecorderPhase(state) === 'paused')
+
+  return (
+    <Touchable
+      label={isPaused ? 'Return to paused recording' : 'Return to recording'}
+      feedback='fade'
+      onPress={() => dispatch(recordingPageRequested())}
+    >
+      <DisplayPanel style={styles.bar}>
+        <View style={styles.summary}>
+          <DisplayStatus label={isPaused ? 'Paused' : 'Recording'} isLive={!isPaused} />
+          <ElapsedTime />
+        </View>
+        <Icon name='chevron-right' color='displayForeground' />
+      </DisplayPanel>
+    </Touchable>
+  )
+}
+
+function ElapsedTime () {
+  const timerText = useVisibleSelector(state => formatTimer(selectElapsedMs(state)))
+  return <DisplayText variant='displayHeadline'>{timerText}</DisplayText>
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 64, padding: SPACING.sm, paddingStart: SPACING.lg },
+  summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACING.sm }
+})

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native'
+
+import { formatDuration } from '#core/format-duration.js'
+import { Icon } from '#views/components/icon.jsx'
+import { Text } from '#views/components/text.jsx'
+import { formatDate } from '#views/formatting/dates.js'
+import { formatSize } from '#views/formatting/quantities.js'
+import { SPACING } from '#views/styles/layout.js'
+
+import { JoinProgressBar, JoinProgressText } from './join-progress.jsx'
+import { RowWaveform } from './row-waveform.jsx'
+
+/** row is the result of selectRowFields. */
+export function RowContent ({ row, todayMs }) {
+  return (
+    <View style={styles.content}>
+      <View style={styles.line}>
+        <Text variant='bodyStrong' color={row.isCurrent ? 'accentText' : 'textPrimary'} numberOfLines={2} style={styles.name}>
+          {row.name}
+        </Text>
+        <RowGraphic row={row} />
+      </View>
+      <View style={[styles.line, styles.detailsLine]}>
+        <RowDetails row={row} dateText={formatDate(row.createdAt, todayMs)} />
+        {!row.isDamaged && row.durationMs > 0 && <Text variant='caption'>{formatDuration(row.durationMs)}</Text>}
+      </View>
+    </View>
+  )
+}
+
+function RowGraphic ({ row }) {
+  if (row.isDamaged) return <Icon name='alert-outline' size={20} color='error' />
+  if (row.isJoining) return <JoinProgressBar recordingId={row.id} />
+  return <RowWaveform waveformPeaks={row.waveformPeaks} durationMs={row.durationMs} isCurrent={row.isCurrent} />
+}
+
+function RowDetails ({ row, dateText }) {
+  const hasSize = !row.isDamaged && !row.isJoining
+  return (
+    <View style={styles.details}>
+      <Text variant='caption' color='textSecondary'>{`${dateText} · `}</Text>
+      {row.isDamaged && <Text variant='caption' color='error'>Damaged</Text>}
+      {row.isJoining && <JoinProgressText recordingId={row.id} />}
+      {hasSize && <Text variant='caption' color='textSecondary'>{formatSize(row.sizeBytes)}</Text>}
+      {hasSize && row.bookmarkCount > 0 && (
+        <View style={styles.bookmarks}>
+          <Icon name='bookmark-outline' size={14} color='textSecondary' />
+          <Text variant='caption' color='textSecondary'>{row.bookmarkCount}</Text>
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
+  detailsLine: { alignItems: 'flex-end' },
+  name: { flexShrink: 1 },
+  details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  bookmarks: { flexDirection: 'row', alignItems: 'center', gap: 1, marginStart: SPACING.sm }
+})

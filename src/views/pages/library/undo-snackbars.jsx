@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectPendingDeletions, UNDO_TIMEOUT_MS, undoRequested } from '#core/deletion/slice.js'
+import { selectRecording } from '#core/library/selectors.js'
+import { Snackbar } from '#views/components/snackbar.jsx'
+import { formatCount } from '#views/formatting/quantities.js'
+import { PAGE_MARGIN, SPACING } from '#views/styles/layout.js'
+
+import { useAnimatedDispatch } from './use-animated-dispatch.js'
+
+const MAX_NAME_LENGTH = 32
+
+function truncateName (name) {
+  const codePoints = Array.from(name)
+  return codePoints.length > MAX_NAME_LENGTH ? `${codePoints.slice(0, MAX_NAME_LENGTH - 1).join('').trimEnd()}…` : name
+}
+
+/**
+ * One snackbar per pending deletion. The newest is on top, so that an earlier Undo stays under the finger.
+ * They cover less than half of the list, and scroll when there are more.
+ */
+export function UndoSnackbars () {
+  const pendingDeletions = useSelector(selectPendingDeletions)
+  if (pendingDeletions.length === 0) return null
+
+  return (
+    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps='always' style={styles.stack} contentContainerStyle={styles.content}>
+      {pendingDeletions.map(deletion => <UndoSnackbar key={deletion.deletionId} {...deletion} />).reverse()}
+    </ScrollView>
+  )
+}
+
+function UndoSnackbar ({ deletionId, recordingIds, expiresAtMs }) {
+  const dispatchAnimated = useAnimatedDispatch()
+  const name = useSelector(state => selectRecording(state, recordingIds[0])?.name ?? '')
+  const subject = recordingIds.length === 1 ? `“${truncateName(name)}”` : formatCount(recordingIds.length, 'recording')
+
+  return (
+    <Snackbar
+      message={`Deleted ${subject}`}
+      actionLabel='Undo'
+      onAction={() => dispatchAnimated(undoRequested(deletionId))}
+      countdownMs={UNDO_TIMEOUT_MS}
+      expiresAtMs={expiresAtMs}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  stack: { flexGrow: 0, maxHeight: '45%' },
+  content: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.sm }
+})
