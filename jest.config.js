@@ -6,6 +6,6 @@ export default {
     '\\.jsx$': 'babel-jest',
     '\\.(ttf|otf)$': '@react-native/jest-preset/jest/assetFileTransformer.js'
   },
-  transformIgnorePatterns: ['node_modules/(?!(@?react-native[^/]*|react-router-native|react-redux|immer)/)'],
+  transformIgnorePatterns: ['node_modules/(?!(@?react-native[^/]*|react-router-native|react-redux|immer|uuid)/)'],
   testTimeout: 60_000
 }

@@ -13,12 +13,13 @@ export const STOP_NOTIFICATIONS = {
 
 const PAUSE_TEXTS = {
   userRequested: { title: 'Paused', hint: 'Tap Resume to continue' },
-  interrupted: { title: 'Paused for a call', hint: 'Tap Resume when you’re ready' },
+  interrupted: { title: 'Paused for a call or another app', hint: 'Tap Resume when you’re ready' },
   inputLost: { title: 'Paused: microphone lost', hint: 'Check the microphone, then tap Resume' }
 }
 
 const RESUME_FAILURE_HINTS = {
   callActive: 'Can’t resume during a call',
+  noSpace: 'Not enough space to continue',
   failed: 'Couldn’t resume. Open Hushtape to try again'
 }
 

@@ -21,7 +21,7 @@ import {
   recordingPageRequested, recordingPauseRequested, recordingResumeFailed, recordingResumeRequested, recordingStarted,
   recordingStopped, recordingStopRequested, recordRequested, segmentClosed, selectIsRecordingActive, selectRecorder
 } from './slice.js'
-import { startRecording } from './start-sagas.js'
+import { getRecorderFailure, startRecording } from './start-sagas.js'
 import { discardRecording, finishRecording, joinStoppedRecording, nameRecording, stopRecording } from './stop-sagas.js'
 
 // The native recorder enforces both limits. Here they only give the time that is left.
@@ -60,7 +60,7 @@ function * resumeRecording () {
     yield call(applyRecorderStatus, yield call(recorder.resumeRecording))
   } catch (error) {
     yield put(errorOccurred('resumeRecording', error))
-    yield put(recordingResumeFailed(error.code === 'callActive' ? 'callActive' : 'failed'))
+    yield put(recordingResumeFailed(getRecorderFailure(error)))
   }
 }
 

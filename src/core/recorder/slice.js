@@ -25,7 +25,7 @@ const INITIAL_STATE = {
   pauseReason: null,
   // 'microphoneDenied', 'noSpace', 'callActive' or 'failed'.
   startFailure: null,
-  // 'callActive' or 'failed'.
+  // 'noSpace', 'callActive' or 'failed'.
   resumeFailure: null,
   isInputSilent: false,
   // The duration at which the free space or the 12-hour limit stops the recording.

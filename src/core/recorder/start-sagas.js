@@ -17,7 +17,10 @@ import { recordingStarted, recordingStartFailed, recordingStarting, selectRecord
 
 export const START_TIMEOUT_MS = 8000
 
-const START_FAILURES_BY_CODE = { noSpace: 'noSpace', ENOSPC: 'noSpace', callActive: 'callActive' }
+/** Returns why the recorder refused to start or resume, as far as the user can act on it. */
+export function getRecorderFailure ({ code }) {
+  return code === 'noSpace' || code === 'callActive' ? code : 'failed'
+}
 
 /** Returns whether the microphone is allowed. Recording works without the notification permission. */
 function * requestPermissions () {
@@ -73,6 +76,6 @@ export function * startRecording () {
     yield put(errorOccurred('startRecording', error))
     // A recorder that hangs must not delay the message, so the release is not awaited.
     yield fork(guardSaga('releaseRecorder', releaseRecorder, null), recordingId)
-    yield call(showStartFailure, START_FAILURES_BY_CODE[error.code] ?? 'failed')
+    yield call(showStartFailure, getRecorderFailure(error))
   }
 }

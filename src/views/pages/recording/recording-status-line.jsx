@@ -15,8 +15,9 @@ const LOW_TIME_LEFT_MS = 10 * 60 * 1000
 
 const WARNINGS = {
   callActive: { icon: 'phone-outline', message: 'Can’t resume during a call. Tap Resume when it has ended.' },
+  noSpace: { icon: 'harddisk-remove', isError: true, message: 'Not enough space to continue. Free some, or tap Stop to save what you have.' },
   failed: { icon: 'alert-circle-outline', isError: true, message: 'Couldn’t resume. Try again, or tap Stop to save what you have.' },
-  interrupted: { icon: 'phone-outline', message: 'Paused for a call. Tap Resume when you’re ready.' },
+  interrupted: { icon: 'phone-outline', message: 'Paused for a call or another app. Tap Resume when you’re ready.' },
   inputLost: { icon: 'microphone-off', message: 'Paused because the microphone was lost. Check it, then tap Resume.' },
   silent: { icon: 'microphone-off', isError: true, message: 'No sound from the microphone. Check that it isn’t muted or in use by another app.' }
 }
