@@ -33,10 +33,18 @@ function reportError (name, message) {
   process.exitCode = 1
 }
 
+const printedMessages = new Set()
+
+function printConsoleError (name, message) {
+  if (message.type() !== 'error' || printedMessages.has(message.text())) return
+  printedMessages.add(message.text())
+  console.error(`${name}: ${message.text()}`)
+}
+
 async function captureScenario ({ context, url, name }) {
   const page = await context.newPage()
   page.on('pageerror', error => reportError(name, error.stack))
-  page.on('console', message => message.type() === 'error' && console.error(`${name}: ${message.text()}`))
+  page.on('console', message => printConsoleError(name, message))
   await openScenario({ page, url, name, textScale }).catch(error => reportError(name, error.message))
 
   const pngByTheme = {}
