@@ -3,6 +3,7 @@
 
 const NOISE_FLOOR_LEVEL = 70
 const QUIETEST_PHRASE_LEVEL = 200
+const SYLLABLE_EDGE_DROP = 85
 const LEVELS_PER_GAIN_STEP = 4
 const MAX_GAIN_STEP = 10
 const PHRASE_VARIANT_COUNT = 12
@@ -23,11 +24,11 @@ function createPhrase (variantIndex, gainStep) {
   const getRandomInteger = createRandomGenerator(`phrase ${variantIndex * 7919}`)
   const createNoise = length => Array.from({ length }, () => NOISE_FLOOR_LEVEL + getRandomInteger(-6, 6))
   const createSyllable = () => {
-    const length = getRandomInteger(7, 15)
+    const length = getRandomInteger(9, 20)
     const peakLevel = QUIETEST_PHRASE_LEVEL + gainStep * LEVELS_PER_GAIN_STEP + getRandomInteger(-22, 6)
-    return Array.from({ length }, (_, index) => peakLevel - 55 * (2 * index / length - 0.8) ** 2 + getRandomInteger(-5, 5))
+    return Array.from({ length }, (_, index) => peakLevel - SYLLABLE_EDGE_DROP * (2 * index / length - 0.8) ** 2 + getRandomInteger(-5, 5))
   }
-  const syllables = Array.from({ length: getRandomInteger(5, 14) }, createSyllable)
+  const syllables = Array.from({ length: getRandomInteger(4, 10) }, createSyllable)
   const pauseLength = variantIndex % LONG_PAUSE_VARIANT_INTERVAL === 0 ? getRandomInteger(90, 130) : getRandomInteger(10, 26)
   return String.fromCharCode(...syllables.flat(), ...createNoise(pauseLength))
 }

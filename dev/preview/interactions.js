@@ -4,9 +4,11 @@
 const POLL_INTERVAL_MS = 20
 const WAIT_TIMEOUT_MS = 10_000
 const LONG_PRESS_DURATION_MS = 700
+const SETTLE_DURATION_MS = 500
 const DRAG_STEP_COUNT = 10
 const CONTROL_ROLES = ['button', 'link', 'menuitem', 'radio', 'checkbox', 'switch', 'tab', 'slider', 'option']
 const CONTROL_SELECTOR = ['button', 'input', 'textarea', '[tabindex="0"]', ...CONTROL_ROLES.map(role => `[role="${role}"]`)].join()
+const UNAVAILABLE_SELECTOR = ':disabled, [aria-disabled="true"], [aria-hidden="true"], [inert]'
 
 export function waitForDuration (durationMs) {
   return new Promise(resolve => setTimeout(resolve, durationMs))
@@ -34,7 +36,7 @@ function getAccessibleName (element) {
 
 // Dialogs and menus are rendered last, so the last match is the topmost control.
 function queryControl (name, selector) {
-  const controls = [...document.querySelectorAll(selector)].filter(element => !element.disabled && element.ariaDisabled !== 'true')
+  const controls = [...document.querySelectorAll(selector)].filter(element => !element.closest(UNAVAILABLE_SELECTOR))
   const findLastMatch = isMatch => controls.findLast(element => isMatch(getAccessibleName(element)))
   if (name instanceof RegExp) return findLastMatch(text => name.test(text))
   const expectedText = name.toLowerCase()
@@ -43,6 +45,13 @@ function queryControl (name, selector) {
 
 export function findControl (name, selector = CONTROL_SELECTOR) {
   return waitUntil(() => queryControl(name, selector), `an enabled control named "${name}"`)
+}
+
+// Press and gesture handlers are attached in effects, and a control may still be moving when it first appears.
+async function findSettledControl (name) {
+  await findControl(name)
+  await waitForDuration(SETTLE_DURATION_MS)
+  return findControl(name)
 }
 
 function dispatchPointer (element, phase, xFraction) {
@@ -58,7 +67,7 @@ export async function pressButton (name) {
 }
 
 export async function longPressButton (name) {
-  const control = await findControl(name)
+  const control = await findSettledControl(name)
   dispatchPointer(control, 'down', 0.5)
   await waitForDuration(LONG_PRESS_DURATION_MS)
   dispatchPointer(control, 'up', 0.5)
@@ -66,7 +75,7 @@ export async function longPressButton (name) {
 
 /** Drags horizontally between two fractions of the control's width. With `isReleased` false the pointer stays down. */
 export async function dragControl (name, { startFraction, endFraction, isReleased = false }) {
-  const control = await findControl(name)
+  const control = await findSettledControl(name)
   const initialBounds = control.getBoundingClientRect()
   const dispatchAt = (phase, fraction) => {
     const displacementFraction = (control.getBoundingClientRect().left - initialBounds.left) / initialBounds.width
