@@ -1,5 +1,6 @@
 import { findSilentRanges } from '#audio/silence.js'
 import { createLastResultSelector, isUnfinished, selectRecording, selectSegments } from '#core/library/selectors.js'
+import { selectRecorderPhase } from '#core/recorder/slice.js'
 import { selectSettings } from '#core/settings/slice.js'
 
 import { selectPlaybackPositionMs } from './position-slice.js'
@@ -8,6 +9,9 @@ import { selectFramePeaks, selectPlayerRecordingId } from './slice.js'
 const NO_RANGES = []
 
 export const selectPlayerRecording = state => selectRecording(state, selectPlayerRecordingId(state))
+
+/** The player and the recorder cannot share the audio session. */
+export const selectIsPlaybackBlocked = state => selectRecorderPhase(state) !== 'idle'
 
 export function selectHasEnded (state) {
   const durationMs = selectPlayerRecording(state)?.durationMs ?? 0

@@ -3,14 +3,13 @@ import { call, put, select } from 'redux-saga/effects'
 import { findSkipTargetMs } from '#audio/silence.js'
 import { errorOccurred } from '#core/errors/slice.js'
 import { selectIsLockDue } from '#core/lock/slice.js'
-import { selectRecorderPhase } from '#core/recorder/slice.js'
 import { selectSettings, settingsChanged } from '#core/settings/slice.js'
 import { selectTrimRange } from '#core/trim/slice.js'
 import { PLAYBACK_SPEEDS } from '#storage/settings-schema.js'
 
 import { isAudioMissing, saveLastPosition } from './page-sagas.js'
 import { positionChanged, selectIsSourcePending, selectPlaybackPositionMs } from './position-slice.js'
-import { selectHasEnded, selectPlayerRecording, selectSkippedRanges } from './selectors.js'
+import { selectHasEnded, selectIsPlaybackBlocked, selectPlayerRecording, selectSkippedRanges } from './selectors.js'
 import {
   pauseRequested, playbackFailed, playbackStarted, playbackStopped, selectIsPlaying, selectPlaybackRecordingId,
   selectSource, sourceRequested
@@ -42,7 +41,7 @@ export function * skipPlayback ({ payload: offsetMs }) {
 }
 
 export function * startPlayback () {
-  if ((yield select(selectRecorderPhase)) !== 'idle' || !(yield select(selectPlayerRecording))) return
+  if ((yield select(selectIsPlaybackBlocked)) || !(yield select(selectPlayerRecording))) return
   const trimRange = yield select(selectTrimRange)
   const positionMs = yield select(selectPlaybackPositionMs)
   if (trimRange && (positionMs < trimRange.startMs || positionMs >= trimRange.endMs)) yield call(seekTo, trimRange.startMs)

@@ -13,7 +13,11 @@ import { createRecordingRow } from '#storage/library-schema.js'
 import { appendNameSuffix } from '#storage/recording-name.js'
 import { trimRecordingFiles } from '#storage/trim-recording.js'
 
-import { selectTrim, selectTrimRange, trimCancelRequested, trimOpened, trimSaveRequested, trimSavingChanged, trimStarted } from './slice.js'
+import { adjustEdge, moveEdgeToPlayhead, stepEdge } from './edge-sagas.js'
+import {
+  selectTrim, selectTrimRange, trimCancelRequested, trimEdgeAdjustRequested, trimEdgeAtPlayheadRequested,
+  trimEdgeStepRequested, trimOpened, trimSaveRequested, trimSavingChanged, trimStarted
+} from './slice.js'
 
 function * openTrimPage () {
   const { id: recordingId, durationMs } = yield select(selectPlayerRecording)
@@ -69,6 +73,9 @@ function * cancelTrimJob () {
 
 export function * watchTrim () {
   yield takeEvery(trimOpened.type, guardSaga('openTrim', openTrimPage))
+  yield takeEvery(trimEdgeAdjustRequested.type, adjustEdge)
+  yield takeEvery(trimEdgeStepRequested.type, stepEdge)
+  yield takeEvery(trimEdgeAtPlayheadRequested.type, moveEdgeToPlayhead)
   yield takeLeading(trimSaveRequested.type, guardSaga('trim', saveTrim))
   yield takeEvery(trimCancelRequested.type, cancelTrimJob)
 }

@@ -2,16 +2,23 @@ import { createAction, createSlice } from '@reduxjs/toolkit'
 
 import { getTrimPath } from '#core/navigation/routes.js'
 import { selectCurrentPath } from '#core/navigation/slice.js'
+import { roundToTenths } from '#core/player/position-math.js'
 
 export const MIN_TRIM_DURATION_MS = 500
 
 /** Opens the Trim page for the recording in the player. */
 export const trimOpened = createAction('trim/trimOpened')
+/** `{ edge, positionMs }`, where edge is 'startMs' or 'endMs'. The playhead follows the edge. */
+export const trimEdgeAdjustRequested = createAction('trim/trimEdgeAdjustRequested')
+/** `{ edge, offsetMs }`. The playhead follows the edge. */
+export const trimEdgeStepRequested = createAction('trim/trimEdgeStepRequested')
+/** The payload is the edge. A preview keeps playing. */
+export const trimEdgeAtPlayheadRequested = createAction('trim/trimEdgeAtPlayheadRequested')
 export const trimSaveRequested = createAction('trim/trimSaveRequested')
 export const trimCancelRequested = createAction('trim/trimCancelRequested')
 
 function clamp (value, min, max) {
-  return Math.round(Math.min(Math.max(value, min), max))
+  return Math.min(Math.max(value, min), max)
 }
 
 const slice = createSlice({
@@ -21,11 +28,12 @@ const slice = createSlice({
     trimStarted (state, { payload: { recordingId, durationMs } }) {
       Object.assign(state, { recordingId, durationMs, range: { startMs: 0, endMs: durationMs } })
     },
-    trimStartMoved ({ range }, { payload: startMs }) {
-      range.startMs = clamp(startMs, 0, Math.max(0, range.endMs - MIN_TRIM_DURATION_MS))
-    },
-    trimEndMoved ({ range, durationMs }, { payload: endMs }) {
-      range.endMs = clamp(endMs, range.startMs + MIN_TRIM_DURATION_MS, durationMs)
+    /** `{ edge, positionMs }`. The position is rounded to 0.1 s, except at the end of the recording, and clamped. */
+    trimEdgeMoved ({ range, durationMs }, { payload: { edge, positionMs } }) {
+      const roundedMs = positionMs >= durationMs ? durationMs : roundToTenths(positionMs)
+      range[edge] = edge === 'startMs'
+        ? clamp(roundedMs, 0, Math.max(0, range.endMs - MIN_TRIM_DURATION_MS))
+        : clamp(roundedMs, range.startMs + MIN_TRIM_DURATION_MS, durationMs)
     },
     trimSavingChanged (state, { payload: isSaving }) {
       state.isSaving = isSaving
@@ -37,7 +45,7 @@ const slice = createSlice({
 })
 
 export const trimReducer = slice.reducer
-export const { trimStarted, trimStartMoved, trimEndMoved, trimSavingChanged } = slice.actions
+export const { trimStarted, trimEdgeMoved, trimSavingChanged } = slice.actions
 export const { selectTrim } = slice.selectors
 
 /** The range that limits playback while the Trim page is shown, otherwise null. */

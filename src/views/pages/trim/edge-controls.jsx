@@ -1,0 +1,63 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useDispatch } from 'react-redux'
+
+import { FINE_STEP_MS } from '#core/player/position-math.js'
+import { selectCanMoveEdgeToPlayhead } from '#core/trim/selectors.js'
+import { selectTrim, trimEdgeAtPlayheadRequested, trimEdgeStepRequested } from '#core/trim/slice.js'
+import { Button } from '#views/components/button.jsx'
+import { FramedSection } from '#views/components/framed-section.jsx'
+import { IconButton } from '#views/components/icon-button.jsx'
+import { Text } from '#views/components/text.jsx'
+import { formatTimerWithTenths } from '#views/formatting/durations.js'
+import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
+import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/layout.js'
+import { TIME_AXIS_STYLE } from '#views/waveform/time-axis.js'
+
+import { useRepeatingPress } from './use-repeating-press.js'
+
+const TIME_CHARACTER_WIDTH = 7.8
+
+function StepButton ({ edge, stepMs, ...buttonProps }) {
+  const dispatch = useDispatch()
+  const pressProps = useRepeatingPress(multiplier => dispatch(trimEdgeStepRequested({ edge, offsetMs: stepMs * multiplier })))
+  return <IconButton {...buttonProps} {...pressProps} iconSize={20} />
+}
+
+/** Adjusts one edge of the range without a gesture: in steps of 0.1 s, or to the playhead. */
+function EdgeControl ({ edge, name, style }) {
+  const dispatch = useDispatch()
+  const time = useVisibleSelector(state => formatTimerWithTenths(selectTrim(state).range[edge]))
+  const canMoveToPlayhead = useVisibleSelector(state => selectCanMoveEdgeToPlayhead(state, edge))
+
+  return (
+    <FramedSection legend={name} style={style} contentStyle={styles.content}>
+      <View style={styles.stepper}>
+        <StepButton edge={edge} stepMs={-FINE_STEP_MS} icon='minus' label={`${name} 0.1 seconds earlier`} />
+        <Text variant='smallStrong' aria-live='polite'>{time}</Text>
+        <StepButton edge={edge} stepMs={FINE_STEP_MS} icon='plus' label={`${name} 0.1 seconds later`} />
+      </View>
+      <Button variant='quiet' label={`${name} here`} isDisabled={!canMoveToPlayhead} onPress={() => dispatch(trimEdgeAtPlayheadRequested(edge))} />
+    </FramedSection>
+  )
+}
+
+/** The two controls share a row when the longest time of the recording fits in both, and are stacked otherwise. */
+export function EdgeControls ({ durationMs }) {
+  const { fontScale } = useWindowDimensions()
+  const timeWidth = formatTimerWithTenths(durationMs).length * TIME_CHARACTER_WIDTH * fontScale
+  const controlStyle = [styles.control, { flexBasis: timeWidth + 2 * (MIN_TARGET_SIZE + BORDER_WIDTH) }]
+
+  return (
+    <View style={[styles.controls, TIME_AXIS_STYLE]}>
+      <EdgeControl edge='startMs' name='Start' style={controlStyle} />
+      <EdgeControl edge='endMs' name='End' style={controlStyle} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  control: { flexGrow: 1 },
+  content: { paddingHorizontal: BORDER_WIDTH, marginTop: -SPACING.xs },
+  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }
+})
