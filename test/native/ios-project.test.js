@@ -84,6 +84,10 @@ for (const configurationId of objects[target.buildConfigurationList].buildConfig
     assert.equal(buildSettings.TARGETED_DEVICE_FAMILY, '1,2')
   })
 
+  test(`${name} names a bridging header that exists`, () => {
+    assert.ok(existsSync(path.join(IOS_DIRECTORY, buildSettings.SWIFT_OBJC_BRIDGING_HEADER)))
+  })
+
   test(`${name} reads the signing team from the environment`, () => {
     assert.equal(buildSettings.DEVELOPMENT_TEAM, '$(HUSHTAPE_IOS_TEAM_ID)')
   })

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { test } from 'node:test'
+import { RECORDING_NOTIFICATION_ID } from '#platform/notifications/notification-content.js'
 import {
   APP_DIRECTORY, FONT_DIRECTORY, listFiles, PROJECT_DIRECTORY, readIosFile, readIosPlist
 } from '#test/native/support/ios-files.js'
@@ -33,6 +34,10 @@ test('the scene manifest names the scene delegate class', () => {
   const [, className] = readIosFile('Hushtape/SceneDelegate.swift').match(/^class (\w+): .*UIWindowSceneDelegate/m)
 
   assert.equal(configuration.UISceneDelegateClassName, `$(PRODUCT_MODULE_NAME).${className}`)
+})
+
+test('the app delegate removes the notification that JavaScript displays', () => {
+  assert.ok(readIosFile('Hushtape/AppDelegate.swift').includes(`recordingNotificationId = "${RECORDING_NOTIFICATION_ID}"`))
 })
 
 test('audio is the only background mode', () => {
