@@ -11,6 +11,7 @@ import { IconButton } from '#views/components/icon-button.jsx'
 import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 import { SPACING } from '#views/styles/layout.js'
+import { TIME_AXIS_STYLE } from '#views/waveform/time-axis.js'
 
 import { useVisibleSelector } from './use-visible-selector.js'
 
@@ -59,7 +60,7 @@ function PositionText ({ durationMs }) {
 function PositionLine ({ durationMs }) {
   const positionMs = usePositionMs()
   return (
-    <View aria-hidden style={styles.line}>
+    <View aria-hidden style={[styles.line, TIME_AXIS_STYLE]}>
       <ProgressBar label='Position' progress={positionMs / durationMs} height={2} color='displayForeground' trackColor='displayBorder' />
     </View>
   )
@@ -70,6 +71,5 @@ const styles = StyleSheet.create({
   summary: { flex: 1, alignItems: 'flex-start', justifyContent: 'center', paddingStart: SPACING.md, paddingVertical: SPACING.sm },
   name: { maxWidth: '100%' },
   toggle: { width: 56 },
-  // Time runs from left to right in every language.
-  line: { position: 'absolute', left: 0, right: 0, bottom: 0, direction: 'ltr', pointerEvents: 'none' }
+  line: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' }
 })
