@@ -32,6 +32,8 @@ export async function createAacEncoder ({ sampleRateHz, channels, bitrateKbps, o
   output.addAudioTrack(source)
   await output.start()
 
+  const waitForBacklog = () => Promise.allSettled([queueTail])
+
   return {
     encodeSamples (data) {
       pendingPeakLevels.push(encodePeakLevel(Math.min(1, Math.max(...data.map(Math.abs)))))
@@ -40,8 +42,9 @@ export async function createAacEncoder ({ sampleRateHz, channels, bitrateKbps, o
       queueTail = queueTail.then(() => source.add(sample)).finally(() => sample.close())
       return queueTail
     },
+    waitForBacklog,
     async close () {
-      await Promise.allSettled([queueTail])
+      await waitForBacklog()
       await output.cancel()
     }
   }

@@ -10,10 +10,11 @@ const GENERATED_SIGNAL_NOTE = 'No microphone was found, so the preview records a
 /** Records the browser's microphone to real AAC segments. A browser has one source, whatever `micSource` is. */
 export function createBrowserRecorder ({ fileSystem, isInForeground, showNote }) {
   const releaseCallbacks = []
+  let encoder = null
 
   async function startCapture (options) {
     const { sampleRateHz, channels, bitrateKbps, micSource } = options
-    const encoder = await createAacEncoder({ sampleRateHz, channels, bitrateKbps, onFrames: recorder.writeFrames })
+    encoder = await createAacEncoder({ sampleRateHz, channels, bitrateKbps, onFrames: recorder.writeFrames })
     releaseCallbacks.push(encoder.close)
     const context = new AudioContext({ sampleRate: sampleRateHz })
     releaseCallbacks.push(() => context.close())
@@ -53,5 +54,19 @@ export function createBrowserRecorder ({ fileSystem, isInForeground, showNote })
   }
   const recorder = createSegmentRecorder({ fileSystem, input, isInForeground })
 
-  return { ...recorder, getCapabilities: async () => DEFAULT_CAPABILITIES }
+  // On a busy machine the encoder lags behind the microphone, and frames that arrive after a pause or stop are dropped.
+  const runAfterBacklog = command => async () => {
+    await encoder?.waitForBacklog()
+    return command()
+  }
+
+  return {
+    ...recorder,
+    getCapabilities: async () => DEFAULT_CAPABILITIES,
+    pauseRecording: runAfterBacklog(recorder.pauseRecording),
+    resumeRecording: runAfterBacklog(recorder.resumeRecording),
+    stopRecording: runAfterBacklog(recorder.stopRecording),
+    beginCall: runAfterBacklog(recorder.beginCall),
+    endCall: runAfterBacklog(recorder.endCall)
+  }
 }
