@@ -33,7 +33,7 @@ export function extractAdtsPayloads (data, format) {
       frameLength = nextFrameLength
     } else {
       // A confirmed frame that starts before endOffset shows that frameLength is wrong.
-      const resyncOffset = findConfirmedFrame(stream, offset + 1)
+      const resyncOffset = findResyncOffset(stream, offset + 1)
       if (frameLength > 0 && endOffset <= resyncOffset && !endsInZeroFill(data, endOffset)) {
         payloads.push(data.slice(offset + HEADER_LENGTH, endOffset))
       }
@@ -81,6 +81,17 @@ function findConfirmedFrame (stream, startOffset) {
     offset = data.indexOf(headerPrefix, offset + 1)
   }
   return offset === -1 ? data.length : offset
+}
+
+// A false header can end at a real one by chance, but then real frames start inside its length.
+function findResyncOffset (stream, startOffset) {
+  let offset = findConfirmedFrame(stream, startOffset)
+  let nextOffset = findConfirmedFrame(stream, offset + 1)
+  while (nextOffset < offset + readFrameLength(stream, offset)) {
+    offset = nextOffset
+    nextOffset = findConfirmedFrame(stream, offset + 1)
+  }
+  return offset
 }
 
 // After a power loss the unwritten tail of a file reads as zeros. The last byte of an AAC frame holds

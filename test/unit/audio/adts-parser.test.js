@@ -48,6 +48,7 @@ describe('extractAdtsPayloads', () => {
     ['garbage before the first frame', insertBeforeFrame(0, 'garbage')],
     ['garbage between two frames', insertBeforeFrame(5, 'garbage')],
     ['a false header in garbage', insertBeforeFrame(5, `garbage${createHeader(10)}${'x'.repeat(30)}`)],
+    ['a false header that ends at a later frame', insertBeforeFrame(5, `garbage${createHeader(getFrameOffset(8) - getFrameOffset(5))}`)],
     ['a header without a payload', insertBeforeFrame(5, createHeader(0))],
     ...OTHER_FORMATS.map(format => [`frames of ${JSON.stringify(format)}`, insertBeforeFrame(5, encodeFrames(createPayloads(3), format))])
   ])('returns exactly the complete frames despite %s', (_, data) => {

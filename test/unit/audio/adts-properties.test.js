@@ -4,7 +4,8 @@ import { detectAdtsFormat, extractAdtsPayloads } from '#audio/adts-parser.js'
 
 import { encodeFrames, FORMAT, HEADER_LENGTH, overwriteBytes } from './support/frames.js'
 
-const PARAMETERS = { seed: 20270110, numRuns: 300 }
+// Shrinking thousands of random bytes takes minutes, so a counterexample is reported as it was found.
+const PARAMETERS = { seed: 20270110, numRuns: 300, endOnFailure: true }
 const END_MARKER = '\xe0'
 
 const convertToBinaryString = bytes => String.fromCharCode(...bytes)
