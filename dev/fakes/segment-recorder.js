@@ -96,12 +96,12 @@ export function createSegmentRecorder ({ fileSystem, input, isInForeground }) {
     const remainingFrameCount = maxFrameCount - session.writer.getFrameCount()
     try {
       await session.writer.appendFrames({ frames: frames.slice(0, remainingFrameCount), framePeaks })
+      reportLevels(framePeaks.slice(0, remainingFrameCount))
+      if (frames.length >= remainingFrameCount) return stopWithReason('maxDurationReached')
+      if (await fileSystem.getAvailableBytes() < MIN_AVAILABLE_BYTES) return stopWithReason('noSpace')
     } catch (error) {
       return stopWithReason(error.code === 'ENOSPC' ? 'noSpace' : 'failed')
     }
-    reportLevels(framePeaks.slice(0, remainingFrameCount))
-    if (frames.length >= remainingFrameCount) return stopWithReason('maxDurationReached')
-    if (await fileSystem.getAvailableBytes() < MIN_AVAILABLE_BYTES) return stopWithReason('noSpace')
   }
 
   return {

@@ -7,17 +7,19 @@ import {
 import { isSettingsDocument, parseSettings, SETTINGS_FILE_NAME } from './settings-schema.js'
 
 /** Reads the existing copies of a document until maxDocumentCount of them have parsed. */
-async function readCopies ({ fileSystem, existingNames, fileName, hasExpectedShape, maxDocumentCount }) {
+async function readCopies ({ fileSystem, entriesByName, fileName, hasExpectedShape, maxDocumentCount }) {
   const copyNames = listCopyNames(fileName)
   const documents = []
   const damagedNames = []
-  for (const copyName of copyNames.filter(name => existingNames.has(name))) {
+  for (const copyName of copyNames.filter(name => entriesByName.has(name))) {
     if (documents.length === maxDocumentCount) break
     const content = await readDocumentCopy(fileSystem, copyName, hasExpectedShape)
     if (content) documents.push(content)
     else damagedNames.push(copyName)
   }
-  const isIntact = damagedNames.length === 0 && copyNames.every(name => existingNames.has(name))
+  // The backup is written second. One that is not the newer file may have missed the last save.
+  const [mainEntry, backupEntry] = copyNames.map(name => entriesByName.get(name))
+  const isIntact = damagedNames.length === 0 && backupEntry?.mtime > mainEntry?.mtime
   return { documents, damagedNames, isIntact }
 }
 
@@ -31,13 +33,13 @@ async function listRecordingIds (fileSystem, parentDirectory) {
  * error or a newer schemaVersion rejects with the disk unchanged.
  */
 export async function loadStoredData (fileSystem) {
-  const existingNames = new Set((await listDirectory(fileSystem, fileSystem.dataDirectory)).map(entry => entry.name))
+  const entriesByName = new Map((await listDirectory(fileSystem, fileSystem.dataDirectory)).map(entry => [entry.name, entry]))
   // Both copies of the settings are read, so that one bad value can come from the backup.
   const settingsCopies = await readCopies({
-    fileSystem, existingNames, fileName: SETTINGS_FILE_NAME, hasExpectedShape: isSettingsDocument, maxDocumentCount: 2
+    fileSystem, entriesByName, fileName: SETTINGS_FILE_NAME, hasExpectedShape: isSettingsDocument, maxDocumentCount: 2
   })
   const libraryCopies = await readCopies({
-    fileSystem, existingNames, fileName: LIBRARY_FILE_NAME, hasExpectedShape: isLibraryDocument, maxDocumentCount: 1
+    fileSystem, entriesByName, fileName: LIBRARY_FILE_NAME, hasExpectedShape: isLibraryDocument, maxDocumentCount: 1
   })
   const directoryIds = await listRecordingIds(fileSystem, RECORDINGS_DIRECTORY)
   const trashedIds = await listRecordingIds(fileSystem, TRASH_DIRECTORY)

@@ -2,19 +2,19 @@
 
 import { createFakeServices } from '#dev/fakes/services.js'
 
-const runningProcesses = new Set()
+const killFunctions = new Set()
 
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] })
 })
 
 afterEach(() => {
-  for (const appProcess of runningProcesses) appProcess.killProcess()
+  for (const killProcess of killFunctions) killProcess()
 })
 
 /**
  * Returns fake services over fileSystem. After killProcess, no file operation of theirs takes effect or settles,
- * as after a real kill. interceptOperation(name, parameters) runs before each operation and may throw or kill.
+ * as after a real kill. interceptOperation({ name, path, killProcess }) runs before each operation and may throw.
  */
 export function createAppProcess ({ fileSystem, serviceOptions, interceptOperation }) {
   const killListeners = []
@@ -24,23 +24,19 @@ export function createAppProcess ({ fileSystem, serviceOptions, interceptOperati
   for (const [name, operation] of Object.entries(fileSystem)) {
     if (typeof operation !== 'function' || name === 'setAvailableBytes') continue
     processFileSystem[name] = async (...parameters) => {
-      if (!isKilled) interceptOperation?.(name, parameters)
+      if (!isKilled) interceptOperation?.({ name, path: parameters[0], killProcess })
       return isKilled ? new Promise(() => {}) : operation(...parameters)
     }
   }
   const services = createFakeServices({ ...serviceOptions, fileSystem: processFileSystem })
 
-  const appProcess = {
-    services,
-    isKilled: () => isKilled,
-    onKill: listener => killListeners.push(listener),
-    killProcess () {
-      isKilled = true
-      runningProcesses.delete(appProcess)
-      services.recorder.kill()
-      for (const listener of killListeners.splice(0)) listener()
-    }
+  function killProcess () {
+    isKilled = true
+    killFunctions.delete(killProcess)
+    services.recorder.kill()
+    for (const listener of killListeners.splice(0)) listener()
   }
-  runningProcesses.add(appProcess)
-  return appProcess
+
+  killFunctions.add(killProcess)
+  return { services, killProcess, isKilled: () => isKilled, onKill: listener => killListeners.push(listener) }
 }
