@@ -31,8 +31,8 @@ test('a release declares only the permissions that the app uses', () => {
 
 test('a release removes the permissions that libraries merge in', () => {
   assert.deepEqual(listPermissions(['main', 'release'], { isRemoved: true }), [
-    'ACCESS_NETWORK_STATE', 'ACCESS_NOTIFICATION_POLICY', 'INTERNET', 'READ_EXTERNAL_STORAGE',
-    'RECEIVE_BOOT_COMPLETED', 'SCHEDULE_EXACT_ALARM', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'
+    'ACCESS_NETWORK_STATE', 'ACCESS_NOTIFICATION_POLICY', 'BROADCAST_CLOSE_SYSTEM_DIALOGS', 'INTERNET',
+    'READ_EXTERNAL_STORAGE', 'RECEIVE_BOOT_COMPLETED', 'SCHEDULE_EXACT_ALARM', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'
   ])
 })
 
@@ -61,6 +61,13 @@ test('the playback service is a media session service', () => {
 
 test('no service is exported', () => {
   assert.deepEqual(application.service.filter(service => service['android:exported'] !== 'false'), [])
+})
+
+test('other apps cannot start the activity that receives notification actions', () => {
+  const activity = application.activity.find(element => element['android:name'] === 'app.notifee.core.NotificationReceiverActivity')
+
+  assert.equal(activity['android:exported'], 'false')
+  assert.equal(activity['tools:replace'], 'android:exported')
 })
 
 test('backup is disabled', () => {
