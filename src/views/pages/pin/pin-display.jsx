@@ -67,7 +67,7 @@ const useStyles = createStylesHook(colors => ({
   feedback: { alignItems: 'center', maxWidth: '100%', gap: SPACING.sm },
   status: { flexShrink: 0, maxWidth: '100%' },
   readout: { minHeight: 30, justifyContent: 'center' },
-  marks: { flexDirection: 'row', alignItems: 'flex-end', height: MARK_SIZE, gap: MARK_SIZE, direction: 'ltr' },
+  marks: { flexDirection: 'row', alignItems: 'flex-end', height: MARK_SIZE, gap: MARK_SIZE },
   mark: { width: MARK_SIZE, height: MARK_SIZE, backgroundColor: colors.displayForeground, boxShadow: `0 0 8px ${colors.displayGlow}` },
   cursor: { width: MARK_SIZE, height: 2, backgroundColor: colors.displayInactive }
 }))

@@ -1,6 +1,6 @@
 // The typed digits exist only in this component's state, until they are submitted or the app leaves the foreground.
 
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -32,15 +32,18 @@ export function PinEntry ({ headline, prompt, error, isBusy = false, onSubmit, c
   const isSideBySide = width > height && height < MIN_STACKED_WINDOW_HEIGHT
   const wrongPinError = isPinWrong ? { status: 'Wrong PIN', detail: `${formatCount(remainingAttemptCount, 'attempt')} left` } : null
 
+  const appendDigit = useCallback(digit => setPin(current => (current + digit).slice(0, MAX_PIN_LENGTH)), [])
+
   function submitPin () {
     setPin('')
     onSubmit(pin)
   }
 
+  // The keypad is outside the ScrollView, so that it stays on the screen at any text size.
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
+    <View style={styles.container}>
       <View style={isSideBySide ? styles.row : styles.column}>
-        <View style={[styles.prompt, isSideBySide && styles.half]}>
+        <ScrollView alwaysBounceVertical={false} style={isSideBySide && styles.half} contentContainerStyle={styles.prompt}>
           <PinDisplay
             headline={headline}
             prompt={isCheckingPin ? 'Checking' : prompt}
@@ -49,27 +52,27 @@ export function PinEntry ({ headline, prompt, error, isBusy = false, onSubmit, c
             cooldownSeconds={cooldownSeconds}
           />
           <View style={styles.extras}>{children}</View>
-        </View>
+        </ScrollView>
         <PinKeypad
           isDisabled={cooldownSeconds > 0}
           isBusy={isBusy || isCheckingPin}
           canDelete={pin !== ''}
           canSubmit={isValidPin(pin)}
-          onDigit={digit => setPin(current => (current + digit).slice(0, MAX_PIN_LENGTH))}
+          onDigit={appendDigit}
           onDelete={() => setPin(current => current.slice(0, -1))}
           onClear={() => setPin('')}
           onSubmit={submitPin}
           style={isSideBySide && styles.half}
         />
       </View>
-    </ScrollView>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: PAGE_MARGIN },
-  column: { flexGrow: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, maxHeight: MAX_COLUMN_HEIGHT, gap: SPACING.sm },
-  row: { flexGrow: 1, flexDirection: 'row', width: '100%', maxWidth: 2 * MAX_COLUMN_WIDTH, gap: SPACING.lg },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: PAGE_MARGIN },
+  column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, maxHeight: MAX_COLUMN_HEIGHT, gap: SPACING.sm },
+  row: { flex: 1, flexDirection: 'row', width: '100%', maxWidth: 2 * MAX_COLUMN_WIDTH, gap: SPACING.lg },
   half: { flexGrow: 1, flexBasis: 0 },
   prompt: { flexGrow: 1, gap: SPACING.sm },
   extras: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm }

@@ -1,4 +1,5 @@
-import { View } from 'react-native'
+import { memo } from 'react'
+import { I18nManager, View } from 'react-native'
 
 import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
@@ -12,19 +13,7 @@ const MAX_KEYPAD_HEIGHT = 336
 /** isBusy blocks the digits without dimming them, so that the keypad does not flash during a PIN check. */
 export function PinKeypad ({ isDisabled, isBusy, canDelete, canSubmit, onDigit, onDelete, onClear, onSubmit, style }) {
   const styles = useStyles()
-
-  const renderDigitKey = digit => (
-    <Touchable
-      key={digit}
-      label={digit}
-      isDisabled={isDisabled || isBusy}
-      isDimmed={isDisabled}
-      onPress={() => onDigit(digit)}
-      style={[styles.key, styles.digitKey]}
-    >
-      <Text variant='displayLarge' maxFontSizeMultiplier={1}>{digit}</Text>
-    </Touchable>
-  )
+  const renderDigitKey = digit => <DigitKey key={digit} digit={digit} isDisabled={isDisabled} isBusy={isBusy} onDigit={onDigit} />
 
   return (
     <View style={[styles.keypad, style]}>
@@ -42,10 +31,19 @@ export function PinKeypad ({ isDisabled, isBusy, canDelete, canSubmit, onDigit, 
   )
 }
 
+const DigitKey = memo(function DigitKey ({ digit, isDisabled, isBusy, onDigit }) {
+  const styles = useStyles()
+  return (
+    <Touchable label={digit} isDisabled={isDisabled || isBusy} isDimmed={isDisabled} onPress={() => onDigit(digit)} style={[styles.key, styles.digitKey]}>
+      <Text variant='displayLarge' maxFontSizeMultiplier={1}>{digit}</Text>
+    </Touchable>
+  )
+})
+
 const useStyles = createStylesHook(colors => ({
+  keypad: { flexGrow: 1, maxHeight: MAX_KEYPAD_HEIGHT, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   // Digits run left to right in every language.
-  keypad: { flexGrow: 1, maxHeight: MAX_KEYPAD_HEIGHT, gap: SPACING.sm, paddingHorizontal: SPACING.lg, direction: 'ltr' },
-  row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
+  row: { flexGrow: 1, flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row', gap: SPACING.sm },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderWidth: BORDER_WIDTH, borderColor: colors.transparent },
   digitKey: { borderColor: colors.border, backgroundColor: colors.surfaceOverlay },
   submitKey: { backgroundColor: colors.accentFill }

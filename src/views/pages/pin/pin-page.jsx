@@ -39,7 +39,7 @@ export function PinPage () {
       <PinEntry
         headline={headline}
         prompt={prompt}
-        error={hasMismatch ? { status: 'The PINs didn’t match', detail: 'Start again' } : null}
+        error={hasMismatch ? { status: 'That didn’t match', detail: 'Choose your PIN again' } : null}
         isBusy={step === 'saving' || step === 'done'}
         onSubmit={pin => dispatch(setupPinSubmitted(pin))}
       >

@@ -20,7 +20,7 @@ export const CHANNEL_OPTIONS = [
 ].map(option => ({ ...option, label: formatChannels(option.value) }))
 
 export const MIC_SOURCE_OPTIONS = [
-  { value: 'default', label: 'Default', description: 'The phone’s usual choice, good for most things' },
+  { value: 'default', label: 'Default', description: 'A good choice for most recordings' },
   { value: 'voice_recognition', label: 'Speech', description: 'Tuned for one voice close to the phone' },
   { value: 'camcorder', label: 'Camcorder', description: 'Picks up what the camera points at' },
   { value: 'unprocessed', label: 'Unprocessed', description: 'The raw sound, best for music; can be quieter' }

@@ -22,7 +22,7 @@ export function SettingsPage () {
   return (
     <SettingsFrame title='Settings' path={ROUTES.settings}>
       {isRecordingActive && (
-        <InlineNotice icon='microphone' message='You’re recording. Changes to quality and microphone apply to the next recording.' />
+        <InlineNotice icon='microphone' message='Changes to quality and microphone apply to the next recording.' />
       )}
       <QualitySection />
       <MicrophoneSection />
