@@ -5,6 +5,9 @@ import { IconButton } from '#views/components/icon-button.jsx'
 import { MIN_TARGET_SIZE } from '#views/styles/layout.js'
 import { createStylesHook, useTheme } from '#views/styles/theme.js'
 
+// A single line cannot wrap. At this scale the placeholder still fits a 320-point screen.
+const MAX_TEXT_SCALE = 1.5
+
 function renderSearchIcon () {
   return <Icon name='magnify' size={22} color='textSecondary' />
 }
@@ -29,6 +32,7 @@ export function SearchField ({ label, value, onChangeText, style }) {
       onChangeText={onChangeText}
       autoCapitalize='none'
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accentText}
       right={renderClearButton}
