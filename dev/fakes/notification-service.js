@@ -1,6 +1,7 @@
 import { createEventEmitter } from '#dev/fakes/event-emitter.js'
 
 const ACTIONS_BY_STATE = {
+  starting: [],
   recording: ['pause', 'bookmark', 'stop'],
   paused: ['resume', 'bookmark', 'stop'],
   saving: []

@@ -38,7 +38,7 @@ export const scenarios = {
   'recording-during-call': createStartScenario(({ recorder }) => recorder.beginCall()),
   'recording-start-failed': createStartScenario(({ recorder }) => recorder.rejectNextStart('failed')),
   'recording-active': createRecordingScenario(),
-  'recording-long': createRecordingScenario(null, 36_500_000),
+  'recording-long': createRecordingScenario(null, 3_725_000),
   'recording-paused': createRecordingScenario(({ pressButton }) => pressButton('Pause')),
   'recording-paused-for-call': createRecordingScenario(({ services }) => services.recorder.beginCall()),
   'recording-microphone-lost': createRecordingScenario(({ services }) => services.recorder.loseInput()),

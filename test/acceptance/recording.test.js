@@ -65,6 +65,7 @@ describe('with the screen locked for 2 minutes and JavaScript timers stopped', (
     const app = await recordThroughScreenLock()
 
     expect(app.services.notificationService.getHistory()).toEqual([
+      expect.objectContaining({ state: 'starting' }),
       expect.objectContaining({ actions: expect.arrayContaining(['pause', 'stop']) })
     ])
   })

@@ -62,6 +62,23 @@ describe('starting', () => {
     expect(app.services.recorder.isMicrophoneOpen()).toBe(false)
   })
 
+  test('the foreground service runs before the recorder has started', async () => {
+    const app = await renderApp({ beforeLaunch: ({ services }) => services.recorder.hangNextStart() })
+
+    await app.pressButton('Record')
+
+    expect(getNotification(app).state).toBe('starting')
+  })
+
+  test('the foreground service is not started from the background', async () => {
+    const app = await renderApp()
+    app.services.permissions.requestNotifications = async () => app.services.appState.enterBackground()
+
+    await app.pressButton('Record')
+
+    expect(getNotification(app)).toBeNull()
+  })
+
   test('the player is unmounted before the recorder starts', async () => {
     const app = await renderApp({ recordings: [createRecording({ name: 'Alpha', durationMs: 5000 })] })
     await app.openRecording('Alpha')
@@ -95,7 +112,7 @@ describe('while recording', () => {
     await app.pressButton('Back')
     await app.captureAudio(2000)
 
-    await app.pressButton(/recording in progress/i)
+    await app.pressButton('Return to recording')
 
     expect(screen.getByRole('timer')).toHaveTextContent(/^00:04/)
   })
@@ -120,14 +137,13 @@ describe('while recording', () => {
   })
 
   test('the library is saved once a minute in the background', async () => {
-    let saveCount = 0
-    const app = await startRecording({ interceptOperation: ({ name }) => { saveCount += name === 'commitFile' ? 0.5 : 0 } })
+    const app = await startRecording()
     await app.enterBackground()
-    saveCount = 0
+    const commitFile = jest.spyOn(app.services.fileSystem, 'commitFile')
 
     for (let index = 0; index < 10; index++) await app.captureAudio(30_000)
 
-    expect(saveCount).toBe(5)
+    expect(commitFile.mock.calls.filter(([, destinationPath]) => destinationPath.endsWith('/library.json'))).toHaveLength(5)
   })
 })
 

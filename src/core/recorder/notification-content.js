@@ -24,7 +24,9 @@ const RESUME_FAILURE_HINTS = {
 }
 
 function getNotificationState (state) {
-  const { phase, savingRecordingId } = selectRecorder(state)
+  const { phase, isMicrophoneGranted, savingRecordingId } = selectRecorder(state)
+  // The service starts before the recorder does, since the user may turn the screen off right after Record.
+  if (phase === 'starting' && isMicrophoneGranted) return phase
   if (phase === 'recording' || phase === 'paused') return phase
   return phase === 'finalizing' || savingRecordingId ? 'saving' : null
 }
@@ -51,6 +53,7 @@ function getRecordingBody ({ isInputSilent, bookmarkCount }) {
 
 export function createNotification (fields, elapsedMs) {
   const { state, pauseReason, resumeFailure } = fields
+  if (state === 'starting') return { state, elapsedMs, title: 'Starting to record', body: 'Opening the microphone' }
   if (state === 'saving') return { state, elapsedMs, title: 'Saving your recording', body: 'This takes a moment' }
   if (state === 'recording') return { state, elapsedMs, title: 'Recording', body: getRecordingBody(fields) }
   const { title, hint } = PAUSE_TEXTS[pauseReason]

@@ -27,6 +27,7 @@ const INITIAL_STATE = {
   startFailure: null,
   // 'noSpace', 'callActive' or 'failed'.
   resumeFailure: null,
+  isMicrophoneGranted: false,
   isInputSilent: false,
   // The duration at which the free space or the 12-hour limit stops the recording.
   maxDurationMs: null,
@@ -44,6 +45,9 @@ const slice = createSlice({
   initialState: INITIAL_STATE,
   reducers: {
     recordingStarting: ({ savingRecordingId }) => ({ ...INITIAL_STATE, savingRecordingId, phase: 'starting' }),
+    microphoneGranted (state) {
+      state.isMicrophoneGranted = true
+    },
     recordingStartFailed (state, { payload: startFailure }) {
       Object.assign(state, { phase: 'idle', startFailure })
     },
@@ -93,8 +97,8 @@ const slice = createSlice({
 
 export const recorderReducer = slice.reducer
 export const {
-  recordingStarting, recordingStartFailed, recordingStarted, recorderStatusApplied, recordingResumeFailed, inputChanged,
-  maxDurationMeasured, recordingFinalizing, recordingStopped, recordingDiscarded, recordingNamed, recordingSaved
+  recordingStarting, microphoneGranted, recordingStartFailed, recordingStarted, recorderStatusApplied, recordingResumeFailed,
+  inputChanged, maxDurationMeasured, recordingFinalizing, recordingStopped, recordingDiscarded, recordingNamed, recordingSaved
 } = slice.actions
 export const {
   selectRecorder, selectRecorderPhase, selectIsRecordingActive, selectActiveRecordingId, selectNamingRecordingId

@@ -13,7 +13,7 @@ import { requireSpace } from '#storage/disk-space.js'
 import { createRecordingRow } from '#storage/library-schema.js'
 import { createRecordingDirectory, removeDirectoryWithoutAudio } from '#storage/recording-files.js'
 
-import { recordingStarted, recordingStartFailed, recordingStarting, selectRecorderPhase } from './slice.js'
+import { microphoneGranted, recordingStarted, recordingStartFailed, recordingStarting, selectRecorderPhase } from './slice.js'
 
 export const START_TIMEOUT_MS = 8000
 
@@ -59,11 +59,13 @@ export function * startRecording () {
   yield put(pagesReplaced(ROUTES.recording))
   if ((yield select(selectRecorderPhase)) !== 'idle') return
   yield put(recordingStarting())
+  // This precedes the permission requests, whose round trips give the native player view time to go.
   yield put(playbackStopped())
 
   const recordingId = createUuid()
   try {
     if (!(yield call(requestPermissions))) return yield call(showStartFailure, 'microphoneDenied')
+    yield put(microphoneGranted())
     const [format] = yield race([call(startRecorder, recordingId), call(failAfterTimeout)])
     const { sampleRateHz, channels, bitrateKbps, micSource } = format
     const qualityName = yield select(selectQualityName)

@@ -10,6 +10,7 @@ const ACTION_TITLE_BY_ID = { pause: 'Pause', resume: 'Resume', bookmark: 'Bookma
 
 // Android shows at most three actions.
 const ACTION_IDS_BY_STATE = {
+  starting: [],
   recording: ['pause', 'bookmark', 'stop'],
   paused: ['resume', 'bookmark', 'stop'],
   saving: []

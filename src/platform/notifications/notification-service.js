@@ -60,12 +60,13 @@ export function createNotificationService ({ notifee, notifeeEnums, platformName
   }
 
   function handleEvent ({ type, detail }) {
+    if (detail.notification?.id !== RECORDING_NOTIFICATION_ID) return
     const isPress = type === EventType.PRESS || type === EventType.ACTION_PRESS
-    if (!isPress || detail.notification?.id !== RECORDING_NOTIFICATION_ID) return
 
-    // iOS removes a notification when it is pressed.
-    if (platformName === 'ios') enqueueInternalOperation(restoreRecordingNotification)
-    emitEvent({ type: type === EventType.PRESS ? 'open' : detail.pressAction.id })
+    // iOS removes a notification when it is pressed, and Android 14 lets the user swipe an ongoing one away.
+    const isRemoved = platformName === 'ios' ? isPress : type === EventType.DISMISSED
+    if (isRemoved) enqueueInternalOperation(restoreRecordingNotification)
+    if (isPress) emitEvent({ type: type === EventType.PRESS ? 'open' : detail.pressAction.id })
   }
 
   // The service stays in the foreground until this promise resolves. The runner can start after the stop.

@@ -15,7 +15,7 @@ export function TextInputDialog (props) {
   return <Portal><TextInputForm {...props} /></Portal>
 }
 
-function TextInputForm ({ title, message, label, placeholder, initialValue = '', validate, submitLabel = 'Save', cancelLabel = 'Cancel', onSubmit, onCancel, onDismiss = onCancel }) {
+function TextInputForm ({ title, message, label, placeholder, initialValue = '', validate, submitLabel = 'Save', cancelLabel = 'Cancel', onSubmit, onCancel, onDismiss = onCancel, children }) {
   const styles = useStyles()
   const { colors, isDark } = useTheme()
   const [text, setText] = useState(initialValue)
@@ -66,6 +66,7 @@ function TextInputForm ({ title, message, label, placeholder, initialValue = '',
         />
         {errorMessage && <Text role='alert' variant='small' color='error'>{errorMessage}</Text>}
       </View>
+      {children}
     </DialogPanel>
   )
 }

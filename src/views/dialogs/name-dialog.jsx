@@ -1,9 +1,14 @@
+import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { formatDuration } from '#core/format-duration.js'
+import { selectJoinProgress } from '#core/jobs/slice.js'
 import { selectRecording } from '#core/library/selectors.js'
 import { recordingNameSubmitted } from '#core/recorder/slice.js'
+import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { TextInputDialog } from '#views/components/text-input-dialog.jsx'
+import { Text } from '#views/components/text.jsx'
+import { SPACING } from '#views/styles/layout.js'
 
 import { getNameErrorMessage } from './name-errors.js'
 
@@ -15,13 +20,31 @@ export function NameDialog ({ recordingId }) {
 
   return (
     <TextInputDialog
-      title='Name it'
-      message={`${formatDuration(recording.durationMs)} recorded.`}
+      title='Name your recording'
       label='Name'
       initialValue={recording.name}
       validate={getNameErrorMessage}
       onSubmit={name => dispatch(recordingNameSubmitted(name))}
       onDismiss={name => dispatch(recordingNameSubmitted(getNameErrorMessage(name) ? null : name))}
-    />
+    >
+      <SavingStatus recording={recording} />
+    </TextInputDialog>
   )
 }
+
+// The line keeps its height when the progress comes and goes, so that Save does not move under the thumb.
+function SavingStatus ({ recording }) {
+  const joinProgress = useSelector(state => selectJoinProgress(state, recording.id))
+  const statusText = joinProgress === null ? 'saved on this phone' : 'finishing'
+  return (
+    <View style={styles.status}>
+      <Text variant='caption' color='textSecondary'>{`${formatDuration(recording.durationMs)} · ${statusText}`}</Text>
+      {joinProgress !== null && <ProgressBar label='Saving' progress={joinProgress} style={styles.progress} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  progress: { flex: 1 }
+})

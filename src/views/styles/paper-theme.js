@@ -1,16 +1,17 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper'
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it would bundle all of Paper.
+import { DefaultTheme } from 'react-native-paper'
 
 import { INPUT_FONT } from '#views/styles/typography.js'
 
 export function createPaperTheme ({ isDark, colors }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     roundness: 0,
     // Replaced, not merged, because Paper's fonts set fontWeight.
-    fonts: Object.fromEntries(Object.keys(baseTheme.fonts).map(variant => [variant, INPUT_FONT])),
+    fonts: Object.fromEntries(Object.keys(DefaultTheme.fonts).map(variant => [variant, INPUT_FONT])),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accentFill,
       onPrimary: colors.onFill,
       background: colors.background,

@@ -52,6 +52,18 @@ function createEvent (type, actionId, notificationId = 'recording') {
 afterEach(() => { jest.restoreAllMocks() })
 
 describe('on Android', () => {
+  test('a notification that is swiped away during a recording returns', async () => {
+    const { notifee, service } = createService()
+    await service.showRecordingNotification(CONTENT)
+    notifee.displayed.clear()
+
+    await notifee.emitBackgroundEvent(createEvent(EventType.DISMISSED))
+    await flushPromises()
+    await flushPromises()
+
+    expect([...notifee.displayed.keys()]).toEqual(['recording'])
+  })
+
   test('recording shows an ongoing microphone service with a chronometer at the elapsed time', async () => {
     jest.spyOn(Date, 'now').mockReturnValue(1_000_000)
     const { notifee, service } = createService()

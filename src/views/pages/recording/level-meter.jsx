@@ -10,6 +10,7 @@ import { SPACING } from '#views/styles/layout.js'
 import { useTheme } from '#views/styles/theme.js'
 import { createBarPath } from '#views/waveform/bar-path.js'
 import { convertPeakLevelToFraction, findMaxPeakLevel } from '#views/waveform/frame-bars.js'
+import { TIME_AXIS_STYLE } from '#views/waveform/time-axis.js'
 
 const SCALE_LABELS = ['-60', '-40', '-20', '0 dB']
 const METER_HEIGHT = 14
@@ -61,7 +62,7 @@ const MeterCells = memo(function MeterCells ({ width, isLive }) {
 })
 
 const styles = StyleSheet.create({
-  meter: { gap: SPACING.sm, direction: 'ltr' },
+  meter: { gap: SPACING.sm, ...TIME_AXIS_STYLE },
   cells: { height: METER_HEIGHT },
   scale: { flexDirection: 'row', justifyContent: 'space-between' }
 })

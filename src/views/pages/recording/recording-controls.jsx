@@ -6,6 +6,7 @@ import {
   selectIsRecordingActive, selectRecorderPhase
 } from '#core/recorder/slice.js'
 import { CaptionedButton } from '#views/components/captioned-button.jsx'
+import { SPACING } from '#views/styles/layout.js'
 
 export function RecordingControls ({ isCompact }) {
   const dispatch = useDispatch()
@@ -14,7 +15,7 @@ export function RecordingControls ({ isCompact }) {
   const sharedProps = { diameter: isCompact ? 68 : 88, isDisabled: !isActive, style: styles.control }
 
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, !isCompact && styles.regularControls]}>
       <CaptionedButton {...sharedProps} icon='bookmark-plus-outline' label='Bookmark' onPress={() => dispatch(recordingBookmarkRequested())} />
       <CaptionedButton
         {...sharedProps}
@@ -36,5 +37,6 @@ export function RecordingControls ({ isCompact }) {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row' },
+  regularControls: { paddingTop: SPACING.lg },
   control: { flex: 1 }
 })

@@ -13,6 +13,7 @@ import { formatChannels, formatSampleRate } from '#views/formatting/quantities.j
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { SPACING } from '#views/styles/layout.js'
+import { TIME_AXIS_STYLE } from '#views/waveform/time-axis.js'
 
 import { LevelMeter } from './level-meter.jsx'
 import { RollingWaveform } from './rolling-waveform.jsx'
@@ -74,7 +75,7 @@ const styles = StyleSheet.create({
   compactLabels: { paddingTop: SPACING.md, paddingHorizontal: SPACING.md },
   timerArea: { alignItems: 'center', justifyContent: 'center' },
   regularTimerArea: { flexGrow: 2 },
-  timer: { flexDirection: 'row', alignItems: 'baseline', direction: 'ltr' },
+  timer: { flexDirection: 'row', alignItems: 'baseline', ...TIME_AXIS_STYLE },
   waveform: { flexGrow: 4, minHeight: 56 },
   meter: { margin: SPACING.lg, marginTop: SPACING.xxl },
   compactMeter: { margin: SPACING.md, marginTop: SPACING.sm }

@@ -1,12 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectJoinProgress } from '#core/jobs/slice.js'
 import { selectTimeLeftMs } from '#core/recorder/meter-slice.js'
 import { selectIsRecordingActive, selectRecorder } from '#core/recorder/slice.js'
 import { Icon } from '#views/components/icon.jsx'
 import { InlineNotice } from '#views/components/inline-notice.jsx'
-import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatLongDuration } from '#views/formatting/durations.js'
 import { SPACING } from '#views/styles/layout.js'
@@ -34,19 +32,13 @@ function selectTimeLeftText (state) {
   return timeLeftMs === null ? null : `${formatLongDuration(timeLeftMs)} left`
 }
 
-/** The line under the display: a warning, the time that is left, or the progress of the join after Stop. */
+/** The line under the display: a warning, or the time that is left. */
 export function RecordingStatusLine () {
   const warning = useSelector(selectWarning)
   const isActive = useSelector(selectIsRecordingActive)
-  const joinProgress = useSelector(state => selectJoinProgress(state, selectRecorder(state).recordingId))
 
   if (warning) return <InlineNotice {...warning} />
-  return (
-    <View style={styles.line}>
-      {isActive && <SavingStatus />}
-      {joinProgress !== null && <ProgressBar label='Saving' progress={joinProgress} style={styles.progress} />}
-    </View>
-  )
+  return <View style={styles.line}>{isActive && <SavingStatus />}</View>
 }
 
 function SavingStatus () {
@@ -73,6 +65,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     minHeight: 36
   },
-  saving: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, flexShrink: 1 },
-  progress: { flex: 1 }
+  saving: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, flexShrink: 1 }
 })

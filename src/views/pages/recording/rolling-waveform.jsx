@@ -15,6 +15,7 @@ import { createStylesHook, useTheme } from '#views/styles/theme.js'
 import { createBarPath } from '#views/waveform/bar-path.js'
 import { BOOKMARK_MARKER_HEIGHT, BookmarkMarkers } from '#views/waveform/bookmark-marker.jsx'
 import { computeFrameBarHeights } from '#views/waveform/frame-bars.js'
+import { TIME_AXIS_STYLE } from '#views/waveform/time-axis.js'
 
 const PLAYHEAD_FRACTION = 0.81
 const BAR_WIDTH = 2
@@ -33,7 +34,7 @@ export function RollingWaveform ({ sampleRateHz, bookmarks, isLive, style }) {
   const playheadX = Math.round(width * PLAYHEAD_FRACTION)
 
   return (
-    <View aria-hidden onLayout={onLayout} style={[styles.waveform, style]}>
+    <View aria-hidden onLayout={onLayout} style={[TIME_AXIS_STYLE, style]}>
       <View style={styles.baseline} />
       {sampleRateHz && width > 0 && (
         <View style={[styles.viewport, { width: playheadX }]}>
@@ -103,7 +104,6 @@ function Track ({ width, height, sampleRateHz, bookmarks, isLive }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  waveform: { direction: 'ltr' },
   baseline: { position: 'absolute', left: 0, right: 0, top: '50%', height: StyleSheet.hairlineWidth, backgroundColor: colors.displayBorder },
   viewport: { position: 'absolute', left: 0, top: 0, bottom: 0, overflow: 'hidden' },
   track: { position: 'absolute', top: 0 },
