@@ -10,6 +10,16 @@ export const MARKER_LANE_HEIGHT = BOOKMARK_MARKER_HEIGHT + SPACING.xs
 
 // A marker at either end extends beyond the axis.
 const OVERHANG = SPACING.sm
+const MIN_MARKER_DISTANCE = 11
+
+/** Keeps the first marker of each cluster, since hundreds of overlapping markers would form a solid bar. */
+function removeOverlaps (sortedXs) {
+  const keptXs = []
+  for (const x of sortedXs) {
+    if (keptXs.length === 0 || x - keptXs.at(-1) >= MIN_MARKER_DISTANCE) keptXs.push(x)
+  }
+  return keptXs
+}
 
 /** Draws the bookmarks from startMs to startMs + durationMs along the top of a parent that is width wide. */
 export const BookmarkLane = memo(function BookmarkLane ({ bookmarks, startMs = 0, durationMs, width }) {
@@ -21,7 +31,7 @@ export const BookmarkLane = memo(function BookmarkLane ({ bookmarks, startMs = 0
   return (
     <View testID='bookmark-lane' style={styles.lane}>
       <Svg width={width + 2 * OVERHANG} height={BOOKMARK_MARKER_HEIGHT}>
-        <BookmarkMarkers centerXs={[...new Set(centerXs)]} />
+        <BookmarkMarkers centerXs={removeOverlaps(centerXs)} />
       </Svg>
     </View>
   )

@@ -57,13 +57,11 @@ export const DetailWaveform = memo(function DetailWaveform ({ recording, framePe
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.waveform}>
-        <PositionSlider label='Fine position' durationMs={recording.durationMs} stepMs={MS_PER_SECOND} onLayout={onLayout} style={styles.waveform}>
-          {width > 0 && framePeaks && (
-            <DetailTiles recording={recording} framePeaks={framePeaks} timeline={timeline} width={width} height={height} />
-          )}
-        </PositionSlider>
-      </View>
+      <PositionSlider label='Fine position' durationMs={recording.durationMs} stepMs={MS_PER_SECOND} onLayout={onLayout} style={styles.waveform}>
+        {width > 0 && framePeaks && (
+          <DetailTiles recording={recording} framePeaks={framePeaks} timeline={timeline} width={width} height={height} />
+        )}
+      </PositionSlider>
     </GestureDetector>
   )
 })

@@ -18,7 +18,7 @@ import { useFullWaveformGesture } from './use-scrub-gestures.js'
 
 const TARGET_BAR_STEP = 3.25
 const BAR_WIDTH = 2
-const BAR_MARGIN = SPACING.xs
+const BAR_MARGIN = SPACING.xs / 2
 
 function FullWaveformDrawing ({ recording, framePeaks, timeline, width, height }) {
   const { durationMs, waveformPeaks, bookmarks } = recording
@@ -57,11 +57,9 @@ export const FullWaveform = memo(function FullWaveform ({ recording, framePeaks,
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.waveform}>
-        <PositionSlider label='Position' durationMs={durationMs} stepMs={getCoarseStepMs(durationMs)} onLayout={onLayout} style={styles.waveform}>
-          {width > 0 && <FullWaveformDrawing recording={recording} framePeaks={framePeaks} timeline={timeline} width={width} height={height} />}
-        </PositionSlider>
-      </View>
+      <PositionSlider label='Position' durationMs={durationMs} stepMs={getCoarseStepMs(durationMs)} onLayout={onLayout} style={styles.waveform}>
+        {width > 0 && <FullWaveformDrawing recording={recording} framePeaks={framePeaks} timeline={timeline} width={width} height={height} />}
+      </PositionSlider>
     </GestureDetector>
   )
 })

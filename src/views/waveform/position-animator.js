@@ -11,36 +11,40 @@ const MAX_TICK_STEP_MS = 800
 
 /** Returns updatePosition(positionMs, rate), which makes positionValue follow. rate is 0 for a position at rest. */
 export function createPositionAnimator (positionValue) {
-  let previousPositionMs = null
+  let lastPositionMs = null
   let animation = null
 
-  function isOnCourse (positionMs, rate) {
+  function hasDrifted (positionMs, rate) {
     const expectedMs = animation.positionMs + (Date.now() - animation.startedAtMs) * animation.rate
-    return rate === animation.rate && Math.abs(expectedMs - positionMs) <= MAX_DRIFT_MS
+    return rate !== animation.rate || Math.abs(expectedMs - positionMs) > MAX_DRIFT_MS
   }
 
-  function startAnimation (positionMs, rate) {
-    animation = { positionMs, rate, startedAtMs: Date.now() }
-    Animated.timing(positionValue, {
-      toValue: positionMs + ANIMATION_DURATION_MS * rate,
-      duration: ANIMATION_DURATION_MS,
-      easing: Easing.linear,
-      isInteraction: false,
-      useNativeDriver: true
-    }).start()
+  // After the end callback of an interrupted animation, React Native overwrites the value with the last animated one.
+  function restoreValueAtRest () {
+    if (!animation) positionValue.setValue(lastPositionMs)
+  }
+
+  function animateValue (toValue, duration) {
+    Animated.timing(positionValue, { toValue, duration, easing: Easing.linear, isInteraction: false, useNativeDriver: true })
+      .start(() => queueMicrotask(restoreValueAtRest))
   }
 
   return function updatePosition (positionMs, rate) {
-    const stepMs = positionMs - (previousPositionMs ?? positionMs)
+    const isFirstUpdate = lastPositionMs === null
+    const stepMs = isFirstUpdate ? 0 : positionMs - lastPositionMs
     // Only a tick proves that the audio runs: after Play or a seek, the player may still be loading.
     const isTick = rate > 0 && stepMs > 0 && stepMs <= MAX_TICK_STEP_MS
-    previousPositionMs = positionMs
+    lastPositionMs = positionMs
 
-    if (!isTick || !animation || !isOnCourse(positionMs, rate)) {
+    if (!isTick || !animation || hasDrifted(positionMs, rate)) {
       animation = null
       positionValue.setValue(positionMs)
     }
-    const isRenewalDue = !animation || Date.now() - animation.startedAtMs >= RENEWAL_INTERVAL_MS
-    if (isTick && isRenewalDue) startAnimation(positionMs, rate)
+    // The first animation moves the value to the native driver, so that a scrub before any playback also uses it.
+    if (isFirstUpdate) animateValue(positionMs, 0)
+    if (isTick && (!animation || Date.now() - animation.startedAtMs >= RENEWAL_INTERVAL_MS)) {
+      animation = { positionMs, rate, startedAtMs: Date.now() }
+      animateValue(positionMs + ANIMATION_DURATION_MS * rate, ANIMATION_DURATION_MS)
+    }
   }
 }

@@ -12,14 +12,16 @@ function selectAnimationRate (state) {
   return selectIsPlaying(state) && !selectIsScrubbing(state) ? selectSettings(state).playbackSpeed : 0
 }
 
-/** Keeps the Animated positionValue at the shown position. It draws nothing, so a progress tick renders no view. */
+/**
+ * Keeps the Animated positionValue at the shown position. It draws nothing, so a progress tick renders no view.
+ * Render it after the waveforms: its layout effect then sets the value once their new tiles are attached to it.
+ */
 export function PositionDriver ({ positionValue }) {
   const positionMs = useVisibleSelector(selectPositionMs)
   const rate = useVisibleSelector(selectAnimationRate)
   const isMotionReduced = useReduceMotion()
   const [updatePosition] = useState(() => createPositionAnimator(positionValue))
 
-  // In a layout effect, the value changes together with the tiles that the same position has mounted.
   useLayoutEffect(() => {
     updatePosition(positionMs, isMotionReduced ? 0 : rate)
   }, [updatePosition, positionMs, rate, isMotionReduced])

@@ -14,7 +14,7 @@ export function createScrubController ({ store, durationMs }) {
   const isScrubbing = () => selectIsScrubbing(store.getState())
 
   function moveScrub (positionMs) {
-    store.dispatch(scrubMoved(Math.min(Math.max(positionMs, 0), durationMs)))
+    store.dispatch(scrubMoved(Math.min(Math.max(Math.round(positionMs), 0), durationMs)))
   }
 
   function stopMomentum () {

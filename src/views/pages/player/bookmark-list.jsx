@@ -1,8 +1,9 @@
 import { useState } from 'react'
-import { FlatList, StyleSheet } from 'react-native'
+import { FlatList, StyleSheet, View } from 'react-native'
 
 import { formatDuration } from '#core/format-duration.js'
 import { Divider } from '#views/components/divider.jsx'
+import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
 import { SPACING } from '#views/styles/layout.js'
 
@@ -21,7 +22,12 @@ function RowSeparator () {
 }
 
 function EmptyMessage () {
-  return <Text variant='small' color='textSecondary' style={styles.empty}>No bookmarks yet. Tap the bookmark button to mark a moment.</Text>
+  return (
+    <View style={styles.empty}>
+      <Icon name='bookmark-plus-outline' size={20} color='textSecondary' />
+      <Text variant='small' color='textSecondary' style={styles.emptyText}>No bookmarks yet. Add one to find a moment again.</Text>
+    </View>
+  )
 }
 
 /** A virtualized list. header is optional content that scrolls with it. */
@@ -36,6 +42,7 @@ export function BookmarkList ({ recording: { id, bookmarks }, header }) {
         renderItem={({ item }) => <BookmarkRow bookmark={item} timeLength={timeLength} onMenuPress={setMenuBookmark} />}
         windowSize={WINDOW_SIZE}
         alwaysBounceVertical={false}
+        contentContainerStyle={!header && styles.content}
         ListHeaderComponent={header}
         ListEmptyComponent={EmptyMessage}
         ItemSeparatorComponent={RowSeparator}
@@ -47,5 +54,7 @@ export function BookmarkList ({ recording: { id, bookmarks }, header }) {
 
 const styles = StyleSheet.create({
   separator: { marginHorizontal: SPACING.lg },
-  empty: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md }
+  content: { flexGrow: 1 },
+  empty: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  emptyText: { flexShrink: 1 }
 })

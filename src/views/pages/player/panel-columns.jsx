@@ -2,7 +2,11 @@ import { StyleSheet, View } from 'react-native'
 
 import { PAGE_MARGIN, SPACING } from '#views/styles/layout.js'
 
-/** Shows children beside sidePanel, or alone without one. They keep their state when the phone rotates. */
+import { MAX_PANEL_HEIGHT } from './use-playback-layout.js'
+
+const MIN_CONTROL_COLUMN_WIDTH = 320
+
+/** Shows children beside sidePanel, or alone without one. */
 export function PanelColumns ({ sidePanel, children }) {
   return (
     <View style={styles.columns}>
@@ -14,6 +18,6 @@ export function PanelColumns ({ sidePanel, children }) {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  panelColumn: { flex: 1, maxHeight: 520, marginStart: PAGE_MARGIN, marginBottom: SPACING.md },
-  controlColumn: { flex: 1, minWidth: 320 }
+  panelColumn: { flex: 1, maxHeight: MAX_PANEL_HEIGHT, marginStart: PAGE_MARGIN, marginBottom: SPACING.md },
+  controlColumn: { flex: 1, minWidth: MIN_CONTROL_COLUMN_WIDTH }
 })

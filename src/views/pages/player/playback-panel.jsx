@@ -5,6 +5,7 @@ import { formatDuration } from '#core/format-duration.js'
 import { selectFramePeaks } from '#core/player/slice.js'
 import { DisplayPanel } from '#views/components/display-panel.jsx'
 import { DisplayText } from '#views/components/display-text.jsx'
+import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
 import { BORDER_WIDTH, SPACING } from '#views/styles/layout.js'
 import { createStylesHook } from '#views/styles/theme.js'
@@ -19,7 +20,7 @@ import { SavingProgress } from './saving-progress.jsx'
 
 export const PANEL_PADDING = SPACING.lg
 
-const FULL_WAVEFORM_HEIGHT = 62
+const FULL_WAVEFORM_HEIGHT = 64
 
 /** The Animated times, in ms, that both waveforms draw. Without highlightRange, the played part is highlighted. */
 function useTimeline (highlightRange) {
@@ -40,15 +41,15 @@ export function PlaybackPanel ({ recording, status, highlightRange, hasTenths, s
   const framePeaks = useVisibleSelector(selectFramePeaks)
   const timeline = useTimeline(highlightRange)
   const scrubController = useScrubController(recording.durationMs)
+  const { width: rowWidth, onLayout: onRowLayout } = useLayoutSize()
   const waveformProps = { recording, framePeaks, timeline, scrubController }
   const hasDetail = framePeaks !== ''
 
   return (
     <DisplayPanel style={[styles.panel, TIME_AXIS_STYLE, style]}>
-      <PositionDriver positionValue={timeline.positionValue} />
-      <View style={styles.row}>
+      <View onLayout={onRowLayout} style={styles.row}>
         {status}
-        <PositionTimer hasTenths={hasTenths} />
+        <PositionTimer hasTenths={hasTenths} durationMs={recording.durationMs} rowWidth={rowWidth} />
       </View>
       {hasDetail && <DetailWaveform {...waveformProps} />}
       {hasDetail && <View style={styles.divider} />}
@@ -61,13 +62,14 @@ export function PlaybackPanel ({ recording, status, highlightRange, hasTenths, s
         <DisplayText color='displaySecondary'>{formatDuration(recording.durationMs)}</DisplayText>
       </View>
       <SavingProgress recordingId={recording.id} />
+      <PositionDriver positionValue={timeline.positionValue} />
     </DisplayPanel>
   )
 }
 
 const useStyles = createStylesHook(colors => ({
-  panel: { paddingTop: SPACING.md, paddingBottom: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm, paddingHorizontal: PANEL_PADDING },
+  panel: { paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm, marginHorizontal: PANEL_PADDING },
   divider: { height: BORDER_WIDTH, marginHorizontal: PANEL_PADDING, marginVertical: SPACING.sm, backgroundColor: colors.displayBorder },
   fullWaveform: { flexBasis: FULL_WAVEFORM_HEIGHT, paddingHorizontal: PANEL_PADDING },
   soleWaveform: { flexGrow: 1, marginVertical: SPACING.lg },

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { playerBookmarkRequested, speedCycleRequested } from '#core/player/slice.js'
@@ -9,10 +9,12 @@ import { useButtonVariant } from '#views/components/button-variants.js'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
-import { SPACING } from '#views/styles/layout.js'
+import { PAGE_MARGIN, SPACING } from '#views/styles/layout.js'
 
 // "1.5x" must fit the chip, whose width is fixed.
 const MAX_SPEED_FONT_SCALE = 1.5
+// Fits "Skip silence". Below twice this width, each tool takes the width of its own label.
+const TOOL_WIDTH = 156
 
 export function SpeedChip () {
   const dispatch = useDispatch()
@@ -40,6 +42,9 @@ export function BookmarkButton () {
 export function PlayerTools ({ durationMs }) {
   const dispatch = useDispatch()
   const isSkippingSilence = useSelector(state => selectSettings(state).skipSilence)
+  const { width, fontScale } = useWindowDimensions()
+  const hasEqualTools = width - 2 * PAGE_MARGIN >= 2 * TOOL_WIDTH * fontScale + SPACING.sm
+  const toolStyle = [styles.tool, hasEqualTools && { flexBasis: TOOL_WIDTH * fontScale }]
 
   return (
     <View style={styles.tools}>
@@ -50,9 +55,9 @@ export function PlayerTools ({ durationMs }) {
         icon={isSkippingSilence ? 'check' : 'debug-step-over'}
         label='Skip silence'
         onPress={() => dispatch(settingsChanged({ skipSilence: !isSkippingSilence }))}
-        style={styles.tool}
+        style={toolStyle}
       />
-      <Button icon='content-cut' label='Trim' isDisabled={durationMs <= MIN_TRIM_DURATION_MS} onPress={() => dispatch(trimOpened())} style={styles.tool} />
+      <Button icon='content-cut' label='Trim' isDisabled={durationMs <= MIN_TRIM_DURATION_MS} onPress={() => dispatch(trimOpened())} style={toolStyle} />
     </View>
   )
 }
@@ -60,5 +65,5 @@ export function PlayerTools ({ durationMs }) {
 const styles = StyleSheet.create({
   chip: { alignItems: 'center', justifyContent: 'center' },
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tool: { flexGrow: 1, minWidth: '36%' }
+  tool: { flexGrow: 1 }
 })

@@ -1,19 +1,25 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { formatTimer } from '#core/format-duration.js'
 import { selectIsScrubbing, selectPositionMs } from '#core/player/position-slice.js'
 import { DisplayText } from '#views/components/display-text.jsx'
-import { formatTenths } from '#views/formatting/durations.js'
+import { formatTenths, formatTimerWithTenths } from '#views/formatting/durations.js'
 import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
 
-/** Shows tenths of a second during a scrub, or always with hasTenths. */
-export function PositionTimer ({ hasTenths = false }) {
+const LARGE_CHARACTER_WIDTH = 21
+const MIN_STATUS_WIDTH = 104
+
+/** Shows tenths of a second during a scrub, or always with hasTenths. It is smaller where it would crowd the status. */
+export function PositionTimer ({ hasTenths = false, durationMs, rowWidth }) {
+  const { fontScale } = useWindowDimensions()
+  const requiredWidth = formatTimerWithTenths(durationMs).length * LARGE_CHARACTER_WIDTH + MIN_STATUS_WIDTH * fontScale
+  const variant = rowWidth > 0 && rowWidth < requiredWidth ? 'displayHeadline' : 'displayLarge'
   const time = useVisibleSelector(state => formatTimer(selectPositionMs(state)))
   const tenths = useVisibleSelector(state => hasTenths || selectIsScrubbing(state) ? formatTenths(selectPositionMs(state)) : null)
 
   return (
     <View accessible role='timer' style={styles.timer}>
-      <DisplayText variant='displayLarge' allowFontScaling={false}>{time}</DisplayText>
+      <DisplayText variant={variant} allowFontScaling={false}>{time}</DisplayText>
       {tenths && <DisplayText variant='displayHeadline' color='displaySecondary' allowFontScaling={false}>{tenths}</DisplayText>}
     </View>
   )

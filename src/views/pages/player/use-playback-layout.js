@@ -2,10 +2,12 @@ import { useWindowDimensions } from 'react-native'
 
 import { MAX_CONTENT_WIDTH, MAX_WIDE_CONTENT_WIDTH } from '#views/styles/layout.js'
 
+export const MAX_PANEL_HEIGHT = 520
+
 const MIN_TWO_COLUMN_WIDTH = 560
 const MIN_UNSCROLLED_HEIGHT = 780
 const MAX_UNSCROLLED_FONT_SCALE = 1.2
-const PANEL_HEIGHT_FRACTION = 0.39
+const PANEL_HEIGHT_FRACTION = 0.37
 const MIN_PANEL_HEIGHT = 264
 
 /**

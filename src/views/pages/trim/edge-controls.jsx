@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { FINE_STEP_MS } from '#core/player/position-math.js'
@@ -11,11 +11,15 @@ import { Text } from '#views/components/text.jsx'
 import { formatTimerWithTenths } from '#views/formatting/durations.js'
 import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/layout.js'
+import { createStylesHook } from '#views/styles/theme.js'
 import { TIME_AXIS_STYLE } from '#views/waveform/time-axis.js'
 
 import { useRepeatingPress } from './use-repeating-press.js'
 
 const TIME_CHARACTER_WIDTH = 7.8
+// The time may extend into the empty margin of each step button.
+const TIME_OVERLAP = SPACING.sm
+const MIN_ACTION_WIDTH = 112
 
 function StepButton ({ edge, stepMs, ...buttonProps }) {
   const dispatch = useDispatch()
@@ -24,40 +28,57 @@ function StepButton ({ edge, stepMs, ...buttonProps }) {
 }
 
 /** Adjusts one edge of the range without a gesture: in steps of 0.1 s, or to the playhead. */
-function EdgeControl ({ edge, name, style }) {
+function EdgeControl ({ edge, name, stepperWidth }) {
+  const styles = useStyles()
   const dispatch = useDispatch()
   const time = useVisibleSelector(state => formatTimerWithTenths(selectTrim(state).range[edge]))
   const canMoveToPlayhead = useVisibleSelector(state => selectCanMoveEdgeToPlayhead(state, edge))
 
   return (
-    <FramedSection legend={name} style={style} contentStyle={styles.content}>
-      <View style={styles.stepper}>
+    <FramedSection legend={name} hasDividers={false} style={[styles.control, { flexBasis: stepperWidth + 2 * BORDER_WIDTH }]} contentStyle={styles.content}>
+      <View style={[styles.cell, styles.stepper, { flexBasis: stepperWidth }]}>
         <StepButton edge={edge} stepMs={-FINE_STEP_MS} icon='minus' label={`${name} 0.1 seconds earlier`} />
-        <Text variant='smallStrong' aria-live='polite'>{time}</Text>
+        <Text variant='smallStrong' aria-live='polite' style={styles.time}>{time}</Text>
         <StepButton edge={edge} stepMs={FINE_STEP_MS} icon='plus' label={`${name} 0.1 seconds later`} />
       </View>
-      <Button variant='quiet' label={`${name} here`} isDisabled={!canMoveToPlayhead} onPress={() => dispatch(trimEdgeAtPlayheadRequested(edge))} />
+      <View style={[styles.cell, styles.action]}>
+        <Button variant='quiet' label={`${name} here`} isDisabled={!canMoveToPlayhead} onPress={() => dispatch(trimEdgeAtPlayheadRequested(edge))} />
+      </View>
     </FramedSection>
   )
 }
 
 /** The two controls share a row when the longest time of the recording fits in both, and are stacked otherwise. */
 export function EdgeControls ({ durationMs }) {
+  const styles = useStyles()
   const { fontScale } = useWindowDimensions()
   const timeWidth = formatTimerWithTenths(durationMs).length * TIME_CHARACTER_WIDTH * fontScale
-  const controlStyle = [styles.control, { flexBasis: timeWidth + 2 * (MIN_TARGET_SIZE + BORDER_WIDTH) }]
+  const stepperWidth = timeWidth + 2 * (MIN_TARGET_SIZE - TIME_OVERLAP)
 
   return (
     <View style={[styles.controls, TIME_AXIS_STYLE]}>
-      <EdgeControl edge='startMs' name='Start' style={controlStyle} />
-      <EdgeControl edge='endMs' name='End' style={controlStyle} />
+      <EdgeControl edge='startMs' name='Start' stepperWidth={stepperWidth} />
+      <EdgeControl edge='endMs' name='End' stepperWidth={stepperWidth} />
     </View>
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   control: { flexGrow: 1 },
-  content: { paddingHorizontal: BORDER_WIDTH, marginTop: -SPACING.xs },
+  // The gap shows as a divider, whether the two cells share a row or wrap.
+  content: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: BORDER_WIDTH,
+    margin: BORDER_WIDTH,
+    marginTop: -SPACING.xs,
+    paddingHorizontal: 0,
+    paddingBottom: 0,
+    backgroundColor: colors.divider
+  },
+  cell: { flexGrow: 1, backgroundColor: colors.background },
+  action: { minWidth: MIN_ACTION_WIDTH },
+  time: { marginHorizontal: -TIME_OVERLAP, pointerEvents: 'none' },
   stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }
-})
+}))

@@ -39,7 +39,6 @@ function HandleTarget ({ edge, label, valueMs, durationMs, axisWidth, left }) {
         durationMs={durationMs}
         stepMs={getCoarseStepMs(durationMs)}
         onAdjust={offsetMs => dispatch(trimEdgeStepRequested({ edge, offsetMs }))}
-        collapsable={false}
         style={[styles.target, { left }]}
       />
     </GestureDetector>

@@ -12,7 +12,7 @@ import { PanelColumns } from '#views/pages/player/panel-columns.jsx'
 import { PlaybackNotice } from '#views/pages/player/playback-notice.jsx'
 import { RecordingHeading } from '#views/pages/player/recording-heading.jsx'
 import { TransportControls } from '#views/pages/player/transport-controls.jsx'
-import { usePlaybackLayout } from '#views/pages/player/use-playback-layout.js'
+import { MAX_PANEL_HEIGHT, usePlaybackLayout } from '#views/pages/player/use-playback-layout.js'
 import { PAGE_MARGIN, SPACING } from '#views/styles/layout.js'
 
 import { EdgeControls } from './edge-controls.jsx'
@@ -20,17 +20,18 @@ import { TrimPanel } from './trim-panel.jsx'
 import { TrimSaveAction } from './trim-save-action.jsx'
 
 // The panel starts this much lower than the Player's, and grows into the space that the controls leave.
-const PANEL_HEIGHT_REDUCTION = SPACING.xxl
+const PANEL_HEIGHT_REDUCTION = SPACING.xl
 
+/** On a short screen the heading, which the Player has just shown, gives its space to the controls. */
 function TrimContent ({ recording }) {
   const { hasTwoColumns, isTall, panelHeight } = usePlaybackLayout()
-  const stackedPanelStyle = { flexGrow: 1, minHeight: isTall ? panelHeight - PANEL_HEIGHT_REDUCTION : panelHeight }
+  const stackedPanelStyle = [styles.stackedPanel, { minHeight: isTall ? panelHeight - PANEL_HEIGHT_REDUCTION : panelHeight }]
   const panel = <TrimPanel recording={recording} style={hasTwoColumns ? styles.sidePanel : stackedPanelStyle} />
 
   return (
     <PanelColumns sidePanel={hasTwoColumns && panel}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <RecordingHeading recording={recording} />
+        {isTall && <RecordingHeading recording={recording} />}
         {!hasTwoColumns && panel}
         <PlaybackNotice recording={recording} />
         <EdgeControls durationMs={recording.durationMs} />
@@ -57,5 +58,6 @@ export function TrimPage () {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.md },
-  sidePanel: { flex: 1 }
+  sidePanel: { flex: 1 },
+  stackedPanel: { flexGrow: 1, maxHeight: MAX_PANEL_HEIGHT }
 })

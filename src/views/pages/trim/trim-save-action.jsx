@@ -40,5 +40,5 @@ export function TrimSaveAction () {
 }
 
 const styles = StyleSheet.create({
-  action: { gap: SPACING.sm }
+  action: { marginTop: 'auto', gap: SPACING.sm }
 })
