@@ -8,8 +8,8 @@ import { SPACING } from '#views/styles/layout.js'
 
 const NOTICE_SECTIONS = [
   {
-    legend: 'No account, no cloud',
-    text: 'Your recordings, their names and your settings are stored only here. Hushtape uploads nothing and has no analytics. A recording leaves this phone only when you share or export it.'
+    legend: 'No cloud',
+    text: 'Your recordings, their names and your settings are stored only here. Hushtape uploads nothing and has no account or analytics. A recording leaves this phone only when you share or export it.'
   },
   {
     legend: 'No backup',

@@ -26,20 +26,24 @@ export function PinDisplay ({ headline, prompt, error, digitCount, cooldownSecon
 
   return (
     <DisplayPanel style={styles.panel}>
-      <DisplayText role='heading' variant='displayLarge' align='center' style={styles.headline}>{headline}</DisplayText>
+      <DisplayText role='heading' variant='displayLarge' align='center' maxFontSizeMultiplier={1} style={styles.headline}>{headline}</DisplayText>
       <Animated.View style={[styles.feedback, shakeStyle]}>
         <DisplayStatus label={shownError?.status ?? prompt} color={shownError ? 'displayHighlight' : 'displaySecondary'} style={styles.status} />
         <View style={styles.readout}>
-          {isCoolingDown && <DisplayText variant='displayHeadline' role='timer'>Try again in {formatDuration(cooldownSeconds * MS_PER_SECOND)}</DisplayText>}
-          {!isCoolingDown && (error ? <DisplayText>{error.detail}</DisplayText> : <DigitMarks digitCount={digitCount} />)}
+          <Readout cooldownSeconds={cooldownSeconds} error={error} digitCount={digitCount} />
         </View>
       </Animated.View>
     </DisplayPanel>
   )
 }
 
-function DigitMarks ({ digitCount }) {
+function Readout ({ cooldownSeconds, error, digitCount }) {
   const styles = useStyles()
+  if (cooldownSeconds > 0) {
+    const remainingTime = formatDuration(cooldownSeconds * MS_PER_SECOND)
+    return <DisplayText role='timer' variant='displayHeadline' align='center'>Try again in {remainingTime}</DisplayText>
+  }
+  if (error) return <DisplayText align='center'>{error.detail}</DisplayText>
   return (
     <View accessible role='img' aria-label={`${formatCount(digitCount, 'digit')} entered`} style={styles.marks}>
       {Array.from({ length: digitCount }, (_, index) => <View key={index} style={styles.mark} />)}

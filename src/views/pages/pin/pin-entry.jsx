@@ -15,6 +15,7 @@ import { PinKeypad } from './pin-keypad.jsx'
 
 const MAX_COLUMN_WIDTH = 420
 const MAX_COLUMN_HEIGHT = 780
+const PROMPT_BASE_HEIGHT = 240
 const MIN_STACKED_WINDOW_HEIGHT = 560
 
 /**
@@ -43,7 +44,7 @@ export function PinEntry ({ headline, prompt, error, isBusy = false, onSubmit, c
   return (
     <View style={styles.container}>
       <View style={isSideBySide ? styles.row : styles.column}>
-        <ScrollView alwaysBounceVertical={false} style={isSideBySide && styles.half} contentContainerStyle={styles.prompt}>
+        <ScrollView alwaysBounceVertical={false} style={isSideBySide ? styles.half : styles.scroll} contentContainerStyle={styles.prompt}>
           <PinDisplay
             headline={headline}
             prompt={isCheckingPin ? 'Checking' : prompt}
@@ -74,6 +75,8 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, maxHeight: MAX_COLUMN_HEIGHT, gap: SPACING.sm },
   row: { flex: 1, flexDirection: 'row', width: '100%', maxWidth: 2 * MAX_COLUMN_WIDTH, gap: SPACING.lg },
   half: { flexGrow: 1, flexBasis: 0 },
+  // Without a flexBasis, Yoga stretches a view with growing children to the full height and the keypad cannot grow.
+  scroll: { flexBasis: PROMPT_BASE_HEIGHT },
   prompt: { flexGrow: 1, gap: SPACING.sm },
   extras: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm }
 })

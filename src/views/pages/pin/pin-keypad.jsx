@@ -4,10 +4,11 @@ import { I18nManager, View } from 'react-native'
 import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
-import { BORDER_WIDTH, SPACING } from '#views/styles/layout.js'
+import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/layout.js'
 import { createStylesHook } from '#views/styles/theme.js'
 
 const DIGIT_ROWS = [['1', '2', '3'], ['4', '5', '6'], ['7', '8', '9']]
+const MIN_KEYPAD_HEIGHT = 4 * MIN_TARGET_SIZE + 3 * SPACING.sm
 const MAX_KEYPAD_HEIGHT = 336
 
 /** isBusy blocks the digits without dimming them, so that the keypad does not flash during a PIN check. */
@@ -41,9 +42,9 @@ const DigitKey = memo(function DigitKey ({ digit, isDisabled, isBusy, onDigit })
 })
 
 const useStyles = createStylesHook(colors => ({
-  keypad: { flexGrow: 1, maxHeight: MAX_KEYPAD_HEIGHT, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  keypad: { flexGrow: 1, flexBasis: MIN_KEYPAD_HEIGHT, maxHeight: MAX_KEYPAD_HEIGHT, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   // Digits run left to right in every language.
-  row: { flexGrow: 1, flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row', gap: SPACING.sm },
+  row: { flex: 1, flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row', gap: SPACING.sm },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderWidth: BORDER_WIDTH, borderColor: colors.transparent },
   digitKey: { borderColor: colors.border, backgroundColor: colors.surfaceOverlay },
   submitKey: { backgroundColor: colors.accentFill }

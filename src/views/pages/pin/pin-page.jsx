@@ -20,7 +20,7 @@ const TEXTS_BY_MODE = {
 }
 
 const TEXTS_BY_STEP = {
-  current: { headline: 'Current PIN', prompt: 'Enter your current PIN' },
+  current: { headline: 'Current PIN', prompt: 'Enter it to continue' },
   new: { headline: 'New PIN', prompt: `Choose ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits` },
   confirm: { headline: 'Repeat PIN', prompt: 'Enter it once more' },
   saving: { headline: 'Repeat PIN', prompt: 'Saving' },
