@@ -13,7 +13,7 @@ import { readJoinedPeaks } from './recording-files.js'
  */
 export function trimRecordingFiles ({ fileSystem, recording, trimmedId, startMs, endMs, onProgress }) {
   const startFrameIndex = convertMsToFrames(startMs, recording.sampleRateHz)
-  const endFrameIndex = convertMsToFrames(endMs, recording.sampleRateHz)
+  const endFrameIndex = convertMsToFrames(Math.min(endMs, recording.durationMs), recording.sampleRateHz)
   const totalBytes = recording.sizeBytes * (endMs - startMs) / recording.durationMs
 
   return withTemporaryPath(fileSystem, async outputDirectory => {
