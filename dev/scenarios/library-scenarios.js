@@ -9,6 +9,7 @@ const [INTERVIEW, LECTURE, CHORUS, CALL_NOTES] = SAMPLE_RECORDINGS
 const INTERVIEW_POSITION_MS = 1_104_000
 const MAX_DURATION_MS = 43_200_000
 const LARGE_LIBRARY_COUNT = 10_000
+const LECTURE_INTERVAL_MS = 28_800_000
 
 // The Library opens no audio file, so only a recording that plays needs one.
 const omitFiles = recording => ({ ...recording, omitAudio: true, omitPeaks: true, framePeaks: '' })
@@ -108,11 +109,11 @@ export const scenarios = {
   'library-unusual-names': createScenario({ recordings: UNUSUAL_RECORDINGS }),
   'library-large': createScenario({
     get recordings () {
-      return Array.from({ length: LARGE_LIBRARY_COUNT }, (_, index) => createRecording({
-        ...LISTED_RECORDINGS[index % LISTED_RECORDINGS.length],
-        id: crypto.randomUUID(),
-        name: `Lecture ${index + 1}`
-      }))
+      return Array.from({ length: LARGE_LIBRARY_COUNT }, (_, index) => {
+        const createdAt = new Date(Date.now() - index * LECTURE_INTERVAL_MS).toISOString()
+        const { durationMs, waveformPeaks } = SAMPLE_RECORDINGS[index % SAMPLE_RECORDINGS.length]
+        return createRecording(omitFiles({ name: `Lecture ${LARGE_LIBRARY_COUNT - index}`, createdAt, durationMs, waveformPeaks }))
+      })
     }
   })
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { StyleSheet } from 'react-native'
 
+import { lockEngaged } from '#core/lock/slice.js'
 import { settingsChanged } from '#core/settings/slice.js'
 import { AD_BANNER_TEXT } from '#dev/fakes/ad-banner.js'
 import { createRecordings } from '#test/support/library-actions.js'
@@ -81,6 +82,14 @@ test.each([
   expect(queryBanner()).toBeOnTheScreen()
 
   await app.pressButton(buttonName)
+
+  expect(queryBanner()).toBeNull()
+})
+
+test('the ad is not mounted while the app is locked', async () => {
+  const app = await renderAppWithAds('loads')
+
+  await runAndSettle(() => app.store.dispatch(lockEngaged()))
 
   expect(queryBanner()).toBeNull()
 })

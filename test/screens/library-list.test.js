@@ -45,7 +45,7 @@ describe('rows', () => {
 
     await runAndSettle(() => app.store.dispatch(recordingsAdded(recordings)))
 
-    expect(screen.getByText('10000 · 2 h 46 min')).toBeOnTheScreen()
+    expect(screen.getByText(`${(10_000).toLocaleString()} · 2 h 46 min`)).toBeOnTheScreen()
     expect(listRowNames().length).toBeLessThan(20)
   })
 

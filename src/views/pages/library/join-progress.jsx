@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native'
 import { selectJoinProgress } from '#core/jobs/slice.js'
 import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { Text } from '#views/components/text.jsx'
+import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
 
 import { ROW_WAVEFORM_WIDTH } from './row-waveform.jsx'
-import { useVisibleSelector } from './use-visible-selector.js'
 
 /** Returns null while the join waits for its turn and during its first half second. */
 function useJoinProgress (recordingId) {

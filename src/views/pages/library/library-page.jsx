@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 import { selectLaunchStatus } from '#core/app/slice.js'
 import { selectListedCount } from '#core/list/selectors.js'
 import { PageFrame } from '#views/components/page-frame.jsx'
-import { MAX_CONTENT_WIDTH, MAX_WIDE_CONTENT_WIDTH } from '#views/styles/layout.js'
+import { MAX_CONTENT_WIDTH, MAX_WIDE_CONTENT_WIDTH, SPACING } from '#views/styles/layout.js'
 
 import { EmptyLibrary } from './empty-library.jsx'
 import { LibraryFooter } from './library-footer.jsx'
@@ -40,7 +40,7 @@ export function LibraryPage () {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row' },
+  columns: { flexDirection: 'row', paddingTop: SPACING.sm },
   sideColumn: { width: '44%', maxWidth: 352, justifyContent: 'space-between' },
   content: { flex: 1 }
 })

@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectMatchingDurationMs, selectMatchingIds } from '#core/list/selectors.js'
@@ -7,9 +7,13 @@ import { SearchField } from '#views/components/search-field.jsx'
 import { SegmentedControl } from '#views/components/segmented-control.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatLongDuration, formatSpokenDuration } from '#views/formatting/durations.js'
-import { formatCount } from '#views/formatting/quantities.js'
+import { formatCount, formatNumber } from '#views/formatting/quantities.js'
 import { BORDER_WIDTH, PAGE_MARGIN, SPACING } from '#views/styles/layout.js'
 import { createStylesHook } from '#views/styles/theme.js'
+
+// With less space beside the sort control, the total moves under it. At the default text size.
+const MIN_TOTAL_WIDTH = 88
+const NO_BREAK_SPACE = '\u00a0'
 
 const SORT_OPTIONS = [
   { value: 'newest', label: 'Newest' },
@@ -44,18 +48,21 @@ function ListTotal () {
   const styles = useStyles()
   const recordingCount = useSelector(selectMatchingIds).length
   const durationMs = useSelector(selectMatchingDurationMs)
+  const { fontScale } = useWindowDimensions()
   const label = `${formatCount(recordingCount, 'recording')}, ${formatSpokenDuration(durationMs)}`
 
   if (recordingCount === 0) return null
   return (
-    <Text variant='caption' color='textSecondary' align='right' accessibilityLabel={label} style={styles.total}>
-      {`${recordingCount} · ${formatLongDuration(durationMs)}`}
-    </Text>
+    <View style={[styles.total, { flexBasis: MIN_TOTAL_WIDTH * fontScale }]}>
+      <Text variant='caption' color='textSecondary' align='right' accessibilityLabel={label}>
+        {`${formatNumber(recordingCount)} · ${formatLongDuration(durationMs).replaceAll(' ', NO_BREAK_SPACE)}`}
+      </Text>
+    </View>
   )
 }
 
 const useStyles = createStylesHook(colors => ({
   controls: { paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.xs, borderBottomWidth: BORDER_WIDTH, borderColor: colors.divider },
-  sortRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', marginTop: SPACING.xs },
-  total: { paddingVertical: SPACING.xs }
+  sortRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: SPACING.xs },
+  total: { flexGrow: 1, alignItems: 'flex-end', paddingVertical: SPACING.xs }
 }))

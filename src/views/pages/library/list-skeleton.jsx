@@ -35,7 +35,7 @@ const useStyles = createStylesHook(colors => {
     controls: { ...section, gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
     row: { ...section, justifyContent: 'center', gap: SPACING.md, height: MIN_LIST_ROW_HEIGHT },
     block: { backgroundColor: colors.surfaceSecondary },
-    search: { height: MIN_TARGET_SIZE },
+    search: { height: MIN_TARGET_SIZE + SPACING.xs },
     sort: { width: '50%', height: SPACING.xl },
     name: { height: SPACING.md },
     details: { width: '36%', height: SPACING.sm }

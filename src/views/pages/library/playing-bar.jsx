@@ -10,10 +10,9 @@ import { DisplayText } from '#views/components/display-text.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
+import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
 import { SPACING } from '#views/styles/layout.js'
 import { TIME_AXIS_STYLE } from '#views/waveform/time-axis.js'
-
-import { useVisibleSelector } from './use-visible-selector.js'
 
 const MAX_NAME_SCALE = 1.5
 

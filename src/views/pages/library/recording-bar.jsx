@@ -9,9 +9,8 @@ import { DisplayStatus } from '#views/components/display-status.jsx'
 import { DisplayText } from '#views/components/display-text.jsx'
 import { Icon } from '#views/components/icon.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
+import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
 import { SPACING } from '#views/styles/layout.js'
-
-import { useVisibleSelector } from './use-visible-selector.js'
 
 /** Replaces the Record button during a recording, and leads back to the Recording page. */
 export function RecordingBar () {

@@ -1,24 +1,30 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { formatDuration } from '#core/format-duration.js'
 import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatDate } from '#views/formatting/dates.js'
-import { formatSize } from '#views/formatting/quantities.js'
+import { formatNumber, formatSize } from '#views/formatting/quantities.js'
 import { SPACING } from '#views/styles/layout.js'
 
 import { JoinProgressBar, JoinProgressText } from './join-progress.jsx'
 import { RowWaveform } from './row-waveform.jsx'
 
+// The window width divided by the text scale. Below it, the name needs the space of the waveform.
+const MIN_WIDTH_FOR_WAVEFORM = 260
+
 /** row is the result of selectRowFields. */
 export function RowContent ({ row, todayMs }) {
+  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_WAVEFORM
+
   return (
     <View style={styles.content}>
       <View style={styles.line}>
-        <Text variant='bodyStrong' color={row.isCurrent ? 'accentText' : 'textPrimary'} numberOfLines={2} style={styles.name}>
+        <Text variant='bodyStrong' color={row.isCurrent ? 'accentText' : 'textPrimary'} numberOfLines={isNarrow ? 3 : 2} style={styles.name}>
           {row.name}
         </Text>
-        <RowGraphic row={row} />
+        {!isNarrow && <RowGraphic row={row} />}
       </View>
       <View style={[styles.line, styles.detailsLine]}>
         <RowDetails row={row} dateText={formatDate(row.createdAt, todayMs)} />
@@ -45,7 +51,7 @@ function RowDetails ({ row, dateText }) {
       {hasSize && row.bookmarkCount > 0 && (
         <View style={styles.bookmarks}>
           <Icon name='bookmark-outline' size={14} color='textSecondary' />
-          <Text variant='caption' color='textSecondary'>{row.bookmarkCount}</Text>
+          <Text variant='caption' color='textSecondary'>{formatNumber(row.bookmarkCount)}</Text>
         </View>
       )}
     </View>

@@ -9,6 +9,7 @@ import { ActionSheet } from '#views/components/action-sheet.jsx'
 import { ConfirmDialog } from '#views/components/confirm-dialog.jsx'
 import { RenameDialog } from '#views/dialogs/rename-dialog.jsx'
 import { formatDate } from '#views/formatting/dates.js'
+import { useIsCurrentPage } from '#views/shell/current-page-context.js'
 
 import { useAnimatedDispatch } from './use-animated-dispatch.js'
 
@@ -17,6 +18,7 @@ export function RowOverlay ({ kind, recordingId, onOverlayChange }) {
   const dispatch = useDispatch()
   const dispatchAnimated = useAnimatedDispatch()
   const row = useSelector(state => selectRowFields(state, recordingId), shallowEqual)
+  const isCurrentPage = useIsCurrentPage()
   const closeOverlay = () => onOverlayChange(null)
 
   function deleteRecording () {
@@ -24,7 +26,8 @@ export function RowOverlay ({ kind, recordingId, onOverlayChange }) {
     dispatchAnimated(deleteRequested([recordingId]))
   }
 
-  if (!row) return null
+  // A tap on the recording notification can open another page while the overlay is open.
+  if (!row || !isCurrentPage) return null
   if (kind === 'rename') return <RenameDialog recordingId={recordingId} onClose={closeOverlay} />
   if (kind === 'damaged') {
     return (

@@ -4,10 +4,9 @@ import { Path, Svg } from 'react-native-svg'
 
 import { decodeWaveformPeaks } from '#audio/waveform.js'
 import { selectPlaybackPositionMs } from '#core/player/position-slice.js'
+import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
 import { useTheme } from '#views/styles/theme.js'
 import { createBarPath, resampleHeights } from '#views/waveform/bar-path.js'
-
-import { useVisibleSelector } from './use-visible-selector.js'
 
 const BAR_COUNT = 22
 const BAR_STEP = 3

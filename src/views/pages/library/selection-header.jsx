@@ -5,6 +5,7 @@ import { selectAreAllMatchesSelected, selectMatchingIds } from '#core/list/selec
 import { selectionChanged, selectionEnded, selectSelectedCount } from '#core/list/slice.js'
 import { Button } from '#views/components/button.jsx'
 import { PageHeader } from '#views/components/page-header.jsx'
+import { formatNumber } from '#views/formatting/quantities.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useBackHandler } from '#views/hooks/use-back-handler.js'
 import { useIsCurrentPage } from '#views/shell/current-page-context.js'
@@ -13,7 +14,7 @@ export function SelectionHeader () {
   const dispatch = useDispatch()
   const matchingIds = useSelector(selectMatchingIds)
   const areAllSelected = useSelector(selectAreAllMatchesSelected)
-  const title = `${useSelector(selectSelectedCount)} selected`
+  const title = `${formatNumber(useSelector(selectSelectedCount))} selected`
   const endSelection = () => dispatch(selectionEnded())
 
   useAnnouncement(title)

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectPendingDeletions, UNDO_TIMEOUT_MS, undoRequested } from '#core/deletion/slice.js'
@@ -9,11 +9,12 @@ import { PAGE_MARGIN, SPACING } from '#views/styles/layout.js'
 
 import { useAnimatedDispatch } from './use-animated-dispatch.js'
 
-const MAX_NAME_LENGTH = 32
+// At the default text size.
+const MAX_NAME_LENGTH = 28
 
-function truncateName (name) {
+function truncateName (name, maxLength) {
   const codePoints = Array.from(name)
-  return codePoints.length > MAX_NAME_LENGTH ? `${codePoints.slice(0, MAX_NAME_LENGTH - 1).join('').trimEnd()}…` : name
+  return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength - 1).join('').trimEnd()}…` : name
 }
 
 /**
@@ -34,7 +35,8 @@ export function UndoSnackbars () {
 function UndoSnackbar ({ deletionId, recordingIds, expiresAtMs }) {
   const dispatchAnimated = useAnimatedDispatch()
   const name = useSelector(state => selectRecording(state, recordingIds[0])?.name ?? '')
-  const subject = recordingIds.length === 1 ? `“${truncateName(name)}”` : formatCount(recordingIds.length, 'recording')
+  const maxNameLength = Math.floor(MAX_NAME_LENGTH / useWindowDimensions().fontScale)
+  const subject = recordingIds.length === 1 ? `“${truncateName(name, maxNameLength)}”` : formatCount(recordingIds.length, 'recording')
 
   return (
     <Snackbar
