@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native'
 
 import { MAX_FAILED_PIN_COUNT } from '#core/lock/pin-sagas.js'
 import { RESULT_DURATION_MS } from '#core/lock/pin-setup-sagas.js'
+import { LOCK_TIMEOUT_MS } from '#core/lock/slice.js'
 import { TEST_LOCK_SETTINGS, TEST_PIN } from '#dev/test-pin.js'
 import { enterDigits, submitPin, submitWrongPins, WRONG_PIN } from '#test/support/lock-controls.js'
 import { advanceTime } from '#test/support/render-app.jsx'
@@ -65,6 +66,17 @@ describe('setting a PIN', () => {
     expect(getControl('switch', 'App lock')).not.toBeChecked()
   })
 
+  test('a failed hash leaves the lock off and is reported', async () => {
+    const app = await openPinSetup()
+    jest.spyOn(app.services.pinHasher, 'derivePinHash').mockRejectedValue(new Error('Hashing failed'))
+
+    await submitNewPin(TEST_PIN)
+
+    expect(app.store.getState().errors.entries).toMatchObject([{ operation: 'setUpPin' }])
+    await app.pressButton('OK')
+    expect(getControl('switch', 'App lock')).not.toBeChecked()
+  })
+
   test('no stored file and no state contains an 8-digit PIN', async () => {
     const app = await openPinSetup()
 
@@ -101,6 +113,19 @@ describe('with the lock enabled', () => {
 
     await submitPin(LONG_PIN)
     expect(app.getButton('Record')).toBeOnTheScreen()
+  })
+
+  test('a change that the lock interrupts needs the current PIN again', async () => {
+    const app = await renderSettings(options)
+    await app.pressButton('Change PIN')
+    await submitPin(TEST_PIN)
+    await app.suspendFor(LOCK_TIMEOUT_MS)
+    await submitPin(TEST_PIN)
+    await app.pressButton('Settings')
+
+    await app.pressButton('Change PIN')
+
+    expect(screen.getByText('Current PIN')).toBeOnTheScreen()
   })
 
   test('turning the lock off with the current PIN erases the hash', async () => {

@@ -1,5 +1,6 @@
 import { call, delay, put, race, select, take } from 'redux-saga/effects'
 
+import { guardSaga } from '#core/errors/guard-saga.js'
 import { ROUTES } from '#core/navigation/routes.js'
 import { pageClosed, pageOpened, selectCurrentPath } from '#core/navigation/slice.js'
 import { waitUntil } from '#core/saga-effects.js'
@@ -51,9 +52,9 @@ function * completeSetup (mode) {
 export function * runPinSetup ({ payload: mode }) {
   yield put(pinCheckFinished({ isPinWrong: false }))
   yield put(pageOpened(ROUTES.pin))
-  try {
-    yield race([call(completeSetup, mode), call(waitUntil, state => selectCurrentPath(state) !== ROUTES.pin)])
-  } finally {
-    yield put(pageClosed(ROUTES.pin))
-  }
+  yield race([
+    call(guardSaga('setUpPin', completeSetup), mode),
+    call(waitUntil, state => selectCurrentPath(state) !== ROUTES.pin)
+  ])
+  yield put(pageClosed(ROUTES.pin))
 }

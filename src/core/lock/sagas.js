@@ -67,5 +67,5 @@ export function * watchLock () {
   yield takeEvery(appForegrounded.type, engageLockIfDue)
   yield takeLeading(unlockPinSubmitted.type, guardSaga('checkPin', unlockWithPin))
   yield takeLeading([lockScreenShown.type, biometricPromptRequested.type], guardSaga('promptBiometrics', unlockWithBiometrics, null))
-  yield takeLeading(pinSetupOpened.type, guardSaga('setUpPin', runPinSetup))
+  yield takeLeading(pinSetupOpened.type, runPinSetup)
 }
