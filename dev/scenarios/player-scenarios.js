@@ -5,6 +5,7 @@ import { trimEdgeAdjustRequested } from '#core/trim/slice.js'
 import { createRecording } from '#dev/fakes/seed-library.js'
 import { createLevelGenerator } from '#dev/fakes/synthetic-levels.js'
 import { SAMPLE_RECORDINGS } from '#dev/scenarios/sample-recordings.js'
+import { TRANSITION_DURATION_MS } from '#views/styles/motion.js'
 
 const SLOW_WRITE_MS = 700
 const QUIET_ATTENUATION_LEVELS = 85
@@ -67,7 +68,7 @@ export const scenarios = {
   'player-paused': createPlayerScenario(INTERVIEW),
   'player-playing': createPlayerScenario(INTERVIEW, pressPlay, { settings: { playbackSpeed: 1.5, skipSilence: true } }),
   'player-scrubbing': createPlayerScenario(INTERVIEW, async ({ dragControl, waitForDuration }) => {
-    await waitForDuration(SLOW_WRITE_MS)
+    await waitForDuration(2 * TRANSITION_DURATION_MS)
     await dragControl('Position', { startFraction: 0.3, endFraction: 0.62 })
   }),
   'player-ended': createPlayerScenario({ ...CHORUS, lastPositionMs: 40_000 }, ({ pressButton }) => pressButton('Forward 10 seconds')),
@@ -101,14 +102,14 @@ export const scenarios = {
   'player-saving': {
     serviceOptions: { recorder: { hasCaptureTimer: false } },
     async afterLaunch (context) {
-      const { store, services, findControl, waitForText } = context
+      const { store, services, findControl } = context
       await startRecording(context)
       await services.recorder.captureAudio(20 * MS_PER_MINUTE)
       store.dispatch(recordingStopRequested({ shouldAskForName: true }))
       delayWrites(context)
       await findControl('Save')
       store.dispatch(recordingNameSubmitted('Board meeting'))
-      await waitForText('Saving 1')
+      await findControl('Saving', '[role="progressbar"]')
     }
   },
   trim: createPlayerScenario(INTERVIEW, selectTrimRange),

@@ -7,6 +7,7 @@ import {
 import { advanceTime } from '#test/support/render-app.jsx'
 
 const DETAIL_WIDTH_PER_SECOND = WAVEFORM_WIDTH / 10
+const FRAME_INTERVAL_MS = 50
 const STORM = { id: 'storm', positionMs: 45_000, label: 'The storm' }
 
 const getCuePositionMs = app => app.services.AudioPlayer.getProps().cue.positionMs
@@ -63,6 +64,11 @@ describe('full waveform', () => {
 })
 
 describe('detail waveform', () => {
+  // The preset's requestAnimationFrame fires every millisecond.
+  beforeEach(() => {
+    jest.spyOn(global, 'requestAnimationFrame').mockImplementation(callback => setTimeout(callback, FRAME_INTERVAL_MS))
+  })
+
   test('a drag scrubs to the nearest 0.1 s', async () => {
     const app = await renderPlayingWaveforms({ lastPositionMs: 30_000 })
 
@@ -78,6 +84,16 @@ describe('detail waveform', () => {
     await advanceTime(2500)
 
     expect(getCuePositionMs(app)).toBe(38_000)
+  })
+
+  test('a finger that rests before it lifts starts no momentum', async () => {
+    const app = await renderPlayingWaveforms({ lastPositionMs: 30_000 })
+    const releaseDrag = await startDrag('detail-waveform-pan', { translationX: 0, velocityX: -20 * DETAIL_WIDTH_PER_SECOND })
+    await advanceTime(300)
+
+    await releaseDrag()
+
+    expect(getCuePositionMs(app)).toBe(30_000)
   })
 
   test('a seek from another control ends the momentum', async () => {
@@ -122,6 +138,17 @@ describe('both waveforms', () => {
     expect(listPaths(screen.root)).toEqual(initialPaths)
   })
 
+  test('progress ticks render neither the page nor a bookmark row', async () => {
+    const app = await renderPlayingWaveforms({ lastPositionMs: 30_000, bookmarks: [STORM] })
+    // A render gives an element a new props object.
+    const listProps = () => ['Rename', 'Pause', 'Options for The storm'].map(name => app.getButton(name).props)
+    const initialProps = listProps()
+
+    await advanceTime(1000)
+
+    expect(listProps().map((props, index) => props === initialProps[index])).toEqual([true, true, true])
+  })
+
   test.each(['Position', 'Fine position'])('%s shows a marker for a new bookmark', async name => {
     const app = await renderWaveforms({ lastPositionMs: 30_000 })
     const initialPathCount = listPaths(getSlider(name)).length
@@ -136,7 +163,8 @@ describe('bookmarks', () => {
   const getStoredBookmarks = app => app.readStoredRecordings()[0].bookmarks
 
   test('one tap during playback stores a bookmark at once', async () => {
-    const app = await renderPlayingWaveforms({ lastPositionMs: 30_000 })
+    const app = await renderPlayer({ recording: { lastPositionMs: 30_000 } })
+    await app.pressButton('Play')
     await advanceTime(500)
 
     await app.pressButton('Bookmark')

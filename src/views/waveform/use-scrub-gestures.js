@@ -13,6 +13,8 @@ import { restrictToTimeAxis } from './time-axis.js'
 
 // In points per second. A slower release stays exactly where the finger lifted.
 const MIN_FLING_VELOCITY = 200
+// A finger that rests before it lifts can still report the velocity of its last movement.
+const MAX_FLING_DELAY_MS = 100
 
 /** One controller serves both waveforms, so that a touch on either stops the momentum. */
 export function useScrubController (durationMs) {
@@ -51,14 +53,18 @@ export function useDetailWaveformGesture ({ scrubController, width }) {
   return useMemo(() => {
     const convertToMs = distance => -distance / width * VISIBLE_DURATION_MS
     let startPositionMs = 0
+    let movedAtMs = 0
     return restrictToTimeAxis(Gesture.Pan())
       .withTestId('detail-waveform-pan')
       .onBegin(scrubController.stopMomentum)
       .onStart(() => { startPositionMs = scrubController.getPositionMs() })
-      .onUpdate(({ translationX }) => scrubController.moveScrub(startPositionMs + convertToMs(translationX)))
+      .onUpdate(({ translationX }) => {
+        movedAtMs = Date.now()
+        scrubController.moveScrub(startPositionMs + convertToMs(translationX))
+      })
       .onEnd(({ velocityX }, isSuccessful) => {
-        const isFling = isSuccessful && !isMotionReduced && Math.abs(velocityX) >= MIN_FLING_VELOCITY
-        if (isFling) scrubController.startMomentum(convertToMs(velocityX) / MS_PER_SECOND)
+        const isFling = Math.abs(velocityX) >= MIN_FLING_VELOCITY && Date.now() - movedAtMs <= MAX_FLING_DELAY_MS
+        if (isSuccessful && isFling && !isMotionReduced) scrubController.startMomentum(convertToMs(velocityX) / MS_PER_SECOND)
       })
       .onFinalize(scrubController.finishScrub)
   }, [scrubController, width, isMotionReduced])

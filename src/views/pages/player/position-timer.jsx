@@ -5,6 +5,7 @@ import { selectIsScrubbing, selectPositionMs } from '#core/player/position-slice
 import { DisplayText } from '#views/components/display-text.jsx'
 import { formatTenths, formatTimerWithTenths } from '#views/formatting/durations.js'
 import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
+import { MAX_FONT_SCALES } from '#views/styles/typography.js'
 
 const LARGE_CHARACTER_WIDTH = 21
 const MIN_STATUS_WIDTH = 104
@@ -12,7 +13,8 @@ const MIN_STATUS_WIDTH = 104
 /** Shows tenths of a second during a scrub, or always with hasTenths. It is smaller where it would crowd the status. */
 export function PositionTimer ({ hasTenths = false, durationMs, rowWidth }) {
   const { fontScale } = useWindowDimensions()
-  const requiredWidth = formatTimerWithTenths(durationMs).length * LARGE_CHARACTER_WIDTH + MIN_STATUS_WIDTH * fontScale
+  const statusWidth = MIN_STATUS_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.displayLabel)
+  const requiredWidth = formatTimerWithTenths(durationMs).length * LARGE_CHARACTER_WIDTH + statusWidth
   const variant = rowWidth > 0 && rowWidth < requiredWidth ? 'displayHeadline' : 'displayLarge'
   const time = useVisibleSelector(state => formatTimer(selectPositionMs(state)))
   const tenths = useVisibleSelector(state => hasTenths || selectIsScrubbing(state) ? formatTenths(selectPositionMs(state)) : null)

@@ -28,7 +28,7 @@ function StepButton ({ edge, stepMs, ...buttonProps }) {
 }
 
 /** Adjusts one edge of the range without a gesture: in steps of 0.1 s, or to the playhead. */
-function EdgeControl ({ edge, name, stepperWidth }) {
+function EdgeControl ({ edge, name, stepperWidth, actionWidth }) {
   const styles = useStyles()
   const dispatch = useDispatch()
   const time = useVisibleSelector(state => formatTimerWithTenths(selectTrim(state).range[edge]))
@@ -41,7 +41,7 @@ function EdgeControl ({ edge, name, stepperWidth }) {
         <Text variant='smallStrong' aria-live='polite' style={styles.time}>{time}</Text>
         <StepButton edge={edge} stepMs={FINE_STEP_MS} icon='plus' label={`${name} 0.1 seconds later`} />
       </View>
-      <View style={[styles.cell, styles.action]}>
+      <View style={[styles.cell, { flexBasis: actionWidth }]}>
         <Button variant='quiet' label={`${name} here`} isDisabled={!canMoveToPlayhead} onPress={() => dispatch(trimEdgeAtPlayheadRequested(edge))} />
       </View>
     </FramedSection>
@@ -53,12 +53,12 @@ export function EdgeControls ({ durationMs }) {
   const styles = useStyles()
   const { fontScale } = useWindowDimensions()
   const timeWidth = formatTimerWithTenths(durationMs).length * TIME_CHARACTER_WIDTH * fontScale
-  const stepperWidth = timeWidth + 2 * (MIN_TARGET_SIZE - TIME_OVERLAP)
+  const widthProps = { stepperWidth: timeWidth + 2 * (MIN_TARGET_SIZE - TIME_OVERLAP), actionWidth: MIN_ACTION_WIDTH * fontScale }
 
   return (
     <View style={[styles.controls, TIME_AXIS_STYLE]}>
-      <EdgeControl edge='startMs' name='Start' stepperWidth={stepperWidth} />
-      <EdgeControl edge='endMs' name='End' stepperWidth={stepperWidth} />
+      <EdgeControl edge='startMs' name='Start' {...widthProps} />
+      <EdgeControl edge='endMs' name='End' {...widthProps} />
     </View>
   )
 }
@@ -78,7 +78,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.divider
   },
   cell: { flexGrow: 1, backgroundColor: colors.background },
-  action: { minWidth: MIN_ACTION_WIDTH },
   time: { marginHorizontal: -TIME_OVERLAP, pointerEvents: 'none' },
   stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }
 }))
