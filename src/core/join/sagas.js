@@ -6,7 +6,7 @@ import { guardSaga } from '#core/errors/guard-saga.js'
 import { errorOccurred } from '#core/errors/slice.js'
 import { JobCancelledError } from '#core/jobs/job-runner.js'
 import { runFileJob } from '#core/jobs/sagas.js'
-import { isUnfinished, selectRecording, selectRecordings } from '#core/library/selectors.js'
+import { isUnfinished, selectRecording, selectRecordings, selectSegments } from '#core/library/selectors.js'
 import { recordingUpdated } from '#core/library/slice.js'
 import { saveLibrary } from '#core/persistence/sagas.js'
 import { joinRecordingFiles, measureRecordingFiles } from '#storage/join-recording.js'
@@ -64,7 +64,7 @@ function * joinRecording ({ payload: request }) {
   let failure = null
   try {
     yield call(readAudioIntoRow, joinRecordingFiles, request)
-    yield call(removeJoinedSegments, recordingId)
+    if ((yield select(selectSegments, recordingId)).length > 0) yield call(removeJoinedSegments, recordingId)
   } catch (error) {
     failure = { code: getErrorCode(error), missingBytes: error.missingBytes }
     const recording = yield select(selectRecording, recordingId)
