@@ -28,7 +28,7 @@ async function listSeriousViolations () {
 
 function listSmallTargets ({ selector, minSize }) {
   return [...document.querySelectorAll(selector)]
-    .filter(element => !element.closest('[inert]') && !element.disabled && element.ariaDisabled !== 'true')
+    .filter(element => element.checkVisibility() && !element.closest('[inert]') && !element.disabled && element.ariaDisabled !== 'true')
     .filter(element => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
     .map(element => `${element.ariaLabel} is ${element.offsetWidth} x ${element.offsetHeight}`)
 }

@@ -27,7 +27,7 @@ describe('rows', () => {
 
     const row = app.getRow('Alpha')
     for (const text of [/^Today/, '0:42', '1.0 MB', '3']) expect(within(row).getByText(text)).toBeOnTheScreen()
-    expect(row).toHaveAccessibleName(/^Alpha, Today .*, 42 seconds, 1.0 MB, 3 bookmarks$/)
+    expect(row).toHaveAccessibleName(/^Alpha, 0:42, Today .*, 1.0 MB, 3 bookmarks$/)
   })
 
   test('"Today" becomes "Yesterday" when the user returns on the next day', async () => {
@@ -35,7 +35,7 @@ describe('rows', () => {
 
     await app.suspendFor(DAY_MS)
 
-    expect(app.getRow('Alpha')).toHaveAccessibleName(/^Alpha, Yesterday,/)
+    expect(app.getRow('Alpha')).toHaveAccessibleName(/^Alpha, 0:01, Yesterday,/)
   })
 
   test('10,000 recordings mount only the first rows', async () => {
@@ -55,7 +55,7 @@ describe('rows', () => {
 
     await runAndSettle(() => app.store.dispatch(jobProgressChanged({ kind: 'join', recordingId: recordings[0].id, fraction: 0.42 })))
 
-    expect(within(app.getRow('Alpha')).getByText('Saving 42%')).toBeOnTheScreen()
+    expect(within(app.getRow('Alpha')).getByText('Saving (42%)')).toBeOnTheScreen()
     expect(within(app.getRow('Beta')).queryByText(/Saving/)).toBeNull()
   })
 
@@ -219,7 +219,7 @@ describe('playing bar', () => {
 
     await advanceTime(2000)
 
-    expect(screen.getByText('0:02 / 0:10')).toBeOnTheScreen()
+    expect(screen.getByText('0:02 / 0:10', { includeHiddenElements: true })).toBeOnTheScreen()
   })
 
   test('comes with a mark on the playing row only', async () => {
@@ -279,7 +279,7 @@ describe('recording bar', () => {
   test('shows the elapsed time, while the list leaves out the active recording', async () => {
     const app = await renderRecordingApp()
 
-    expect(within(app.getButton('Return to recording')).getByText('00:03')).toBeOnTheScreen()
+    expect(screen.getByText('00:03', { includeHiddenElements: true })).toBeOnTheScreen()
     expect(listRowNames()).toEqual(['Alpha'])
   })
 

@@ -6,7 +6,8 @@ import { createStylesHook } from '#views/styles/theme.js'
 
 /**
  * The base of every control: a role, a required accessible name (label), a minimum target size and a pressed state.
- * feedback is 'highlight' for a control without a fill and 'fade' for one with a fill.
+ * feedback is 'highlight' for a control without a fill, 'displayHighlight' for such a one on a display panel, and
+ * 'fade' for one with a fill.
  */
 export function Touchable ({ label, role = 'button', feedback = 'highlight', isDisabled = false, isDimmed = isDisabled, style, children, ...pressableProps }) {
   const styles = useStyles()
@@ -28,6 +29,7 @@ export function Touchable ({ label, role = 'button', feedback = 'highlight', isD
 const useStyles = createStylesHook(colors => ({
   target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
   highlight: { backgroundColor: colors.pressedOverlay },
+  displayHighlight: { backgroundColor: colors.displayBorder },
   fade: { opacity: PRESSED_OPACITY },
   dimmed: { opacity: DISABLED_OPACITY }
 }))

@@ -9,7 +9,9 @@ function isSameDay (first, second) {
  * another year, "28 Dec 2026". The Intl formatters are built once, because building one is slow in Hermes.
  */
 export function createDateFormatter (locale) {
-  const timeFormat = new Intl.DateTimeFormat(locale, { hour: '2-digit', minute: '2-digit' })
+  // A 24-hour clock pads the hour, as in 09:12, and a 12-hour clock does not.
+  const is24HourClock = new Intl.DateTimeFormat(locale, { hour: 'numeric' }).format(new Date(2000, 0, 1, 13)).includes('13')
+  const timeFormat = new Intl.DateTimeFormat(locale, { hour: is24HourClock ? '2-digit' : 'numeric', minute: '2-digit' })
   const currentYearFormat = new Intl.DateTimeFormat(locale, { weekday: 'short', day: 'numeric', month: 'short' })
   const otherYearFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric' })
 

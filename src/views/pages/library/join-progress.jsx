@@ -20,7 +20,7 @@ export function JoinProgressBar ({ recordingId }) {
 
 export function JoinProgressText ({ recordingId }) {
   const progress = useJoinProgress(recordingId)
-  return <Text variant='caption' color='accentText'>{progress === null ? 'Saving…' : `Saving ${Math.round(100 * progress)}%`}</Text>
+  return <Text variant='caption' color='accentText'>{progress === null ? 'Saving…' : `Saving (${Math.round(100 * progress)}%)`}</Text>
 }
 
 const styles = StyleSheet.create({

@@ -24,12 +24,20 @@ export function PlayingBar ({ recordingId }) {
 
   return (
     <DisplayPanel style={styles.bar}>
-      <Touchable label={`Open player, ${name}`} feedback='fade' onPress={() => dispatch(playerOpened(recordingId))} style={styles.summary}>
-        <DisplayText variant='small' hasGlow={false} numberOfLines={1} maxFontSizeMultiplier={MAX_NAME_SCALE} style={styles.name}>
-          {name}
-        </DisplayText>
-        <PositionText durationMs={durationMs} />
-      </Touchable>
+      <View style={styles.summary}>
+        <Touchable
+          label={`Open player, ${name}`}
+          feedback='displayHighlight'
+          onPress={() => dispatch(playerOpened(recordingId))}
+          style={StyleSheet.absoluteFill}
+        />
+        <View aria-hidden style={styles.texts}>
+          <DisplayText variant='small' hasGlow={false} numberOfLines={1} maxFontSizeMultiplier={MAX_NAME_SCALE} style={styles.name}>
+            {name}
+          </DisplayText>
+          <PositionText durationMs={durationMs} />
+        </View>
+      </View>
       {!isPlaying && (
         <IconButton icon='close' iconSize={20} color='displaySecondary' label='Close player' onPress={() => dispatch(playbackStopped())} />
       )}
@@ -67,7 +75,9 @@ function PositionLine ({ durationMs }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', minHeight: 60 },
-  summary: { flex: 1, alignItems: 'flex-start', justifyContent: 'center', paddingStart: SPACING.md, paddingVertical: SPACING.sm },
+  summary: { flex: 1, justifyContent: 'center' },
+  // The button lies under the texts, so that the running time is no part of its name.
+  texts: { alignItems: 'flex-start', paddingStart: SPACING.md, paddingVertical: SPACING.sm, pointerEvents: 'none' },
   name: { maxWidth: '100%' },
   toggle: { width: 56 },
   line: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' }

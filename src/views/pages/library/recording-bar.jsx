@@ -17,20 +17,23 @@ export function RecordingBar () {
   const dispatch = useDispatch()
   const isPaused = useSelector(state => selectRecorderPhase(state) === 'paused')
 
+  // The button lies under the texts, so that the running time is no part of its name.
   return (
-    <Touchable
-      label={isPaused ? 'Return to paused recording' : 'Return to recording'}
-      feedback='fade'
-      onPress={() => dispatch(recordingPageRequested())}
-    >
-      <DisplayPanel style={styles.bar}>
+    <DisplayPanel>
+      <Touchable
+        label={isPaused ? 'Return to paused recording' : 'Return to recording'}
+        feedback='displayHighlight'
+        onPress={() => dispatch(recordingPageRequested())}
+        style={StyleSheet.absoluteFill}
+      />
+      <View aria-hidden style={styles.bar}>
         <View style={styles.summary}>
           <DisplayStatus label={isPaused ? 'Paused' : 'Recording'} isLive={!isPaused} />
           <ElapsedTime />
         </View>
         <Icon name='chevron-right' color='displayForeground' />
-      </DisplayPanel>
-    </Touchable>
+      </View>
+    </DisplayPanel>
   )
 }
 
@@ -40,6 +43,14 @@ function ElapsedTime () {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 64, padding: SPACING.sm, paddingStart: SPACING.lg },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 62,
+    padding: SPACING.sm,
+    paddingStart: SPACING.lg,
+    pointerEvents: 'none'
+  },
   summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACING.sm }
 })

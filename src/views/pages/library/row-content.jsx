@@ -8,6 +8,7 @@ import { formatNumber, formatSize } from '#views/formatting/quantities.js'
 import { SPACING } from '#views/styles/layout.js'
 
 import { JoinProgressBar, JoinProgressText } from './join-progress.jsx'
+import { hasDuration } from './row-text.js'
 import { RowWaveform } from './row-waveform.jsx'
 
 // The window width divided by the text scale. Below it, the name needs the space of the waveform.
@@ -27,8 +28,8 @@ export function RowContent ({ row, todayMs }) {
         {!isNarrow && <RowGraphic row={row} />}
       </View>
       <View style={[styles.line, styles.detailsLine]}>
+        {hasDuration(row) && <Text variant='caption'>{formatDuration(row.durationMs)}</Text>}
         <RowDetails row={row} dateText={formatDate(row.createdAt, todayMs)} />
-        {!row.isDamaged && row.durationMs > 0 && <Text variant='caption'>{formatDuration(row.durationMs)}</Text>}
       </View>
     </View>
   )
@@ -61,7 +62,8 @@ function RowDetails ({ row, dateText }) {
 const styles = StyleSheet.create({
   content: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
-  detailsLine: { alignItems: 'flex-end' },
+  // The duration is drawn last and read first, as in the accessible name of the row.
+  detailsLine: { flexDirection: 'row-reverse', alignItems: 'flex-end' },
   name: { flexShrink: 1 },
   details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   bookmarks: { flexDirection: 'row', alignItems: 'center', gap: 1, marginStart: SPACING.sm }

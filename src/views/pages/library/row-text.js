@@ -1,19 +1,19 @@
+import { formatDuration } from '#core/format-duration.js'
 import { formatDate } from '#views/formatting/dates.js'
-import { formatSpokenDuration } from '#views/formatting/durations.js'
 import { formatCount, formatSize } from '#views/formatting/quantities.js'
 
-function listSpokenDetails ({ isDamaged, isJoining, isCurrent, durationMs, sizeBytes, bookmarkCount }) {
-  if (isDamaged) return ['damaged']
-  if (isJoining) return ['saving']
-  return [
-    formatSpokenDuration(durationMs),
-    formatSize(sizeBytes),
-    bookmarkCount > 0 && formatCount(bookmarkCount, 'bookmark'),
-    isCurrent && 'in the player'
-  ].filter(Boolean)
+export function hasDuration ({ isDamaged, durationMs }) {
+  return !isDamaged && durationMs > 0
 }
 
-/** Returns the accessible name of a row: "Interview, Yesterday, 48 minutes 6 seconds, 46 MB, 3 bookmarks". */
+function listDetails ({ isDamaged, isJoining, isCurrent, sizeBytes, bookmarkCount }) {
+  if (isDamaged) return ['damaged']
+  if (isJoining) return ['saving']
+  return [formatSize(sizeBytes), bookmarkCount > 0 && formatCount(bookmarkCount, 'bookmark'), isCurrent && 'in the player']
+}
+
+/** Returns "Interview, 48:06, Yesterday, 46 MB, 3 bookmarks". Voice control needs the visible words, in their order. */
 export function formatRowLabel (row, todayMs) {
-  return [row.name, formatDate(row.createdAt, todayMs), ...listSpokenDetails(row)].join(', ')
+  const durationText = hasDuration(row) && formatDuration(row.durationMs)
+  return [row.name, durationText, formatDate(row.createdAt, todayMs), ...listDetails(row)].filter(Boolean).join(', ')
 }

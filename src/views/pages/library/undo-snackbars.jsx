@@ -10,7 +10,7 @@ import { PAGE_MARGIN, SPACING } from '#views/styles/layout.js'
 import { useAnimatedDispatch } from './use-animated-dispatch.js'
 
 // At the default text size.
-const MAX_NAME_LENGTH = 28
+const MAX_NAME_LENGTH = 22
 
 function truncateName (name, maxLength) {
   const codePoints = Array.from(name)
