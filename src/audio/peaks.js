@@ -18,7 +18,10 @@ export function convertPeakLevelToDbfs (peakLevel) {
   return peakLevel * RANGE_DB / MAX_PEAK_LEVEL - RANGE_DB
 }
 
+// -30 dBFS. A frame whose level was lost must not look silent, or skip silence would skip its audio.
+const UNKNOWN_PEAK_LEVEL = 170
+
 /** After a crash a peaks file can be shorter or longer than its segment. */
 export function fitPeaks (framePeaks, frameCount) {
-  return framePeaks.slice(0, frameCount).padEnd(frameCount, '\0')
+  return framePeaks.slice(0, frameCount).padEnd(frameCount, String.fromCharCode(UNKNOWN_PEAK_LEVEL))
 }

@@ -54,7 +54,8 @@ export function readJoinedPeaks (fileSystem, recordingId) {
 export async function readSegmentPeaks (fileSystem, segments, sampleRateHz) {
   const parts = []
   for (const { recordingId, index, durationMs } of segments) {
-    const framePeaks = await readPeaksFile(fileSystem, getSegmentPath(recordingId, index, 'peaks'))
+    // An unreadable peaks file costs its part of the waveform, and must not keep the audio from being joined.
+    const framePeaks = await readPeaksFile(fileSystem, getSegmentPath(recordingId, index, 'peaks')).catch(() => '')
     parts.push(fitPeaks(framePeaks, convertMsToFrames(durationMs, sampleRateHz)))
   }
   return parts.join('')

@@ -11,7 +11,7 @@ test.each([[0, -90], [85, -60], [255, 0]])('peak level %i is %i dBFS', (peakLeve
 test.each([
   ['truncates longer peaks', 2, 'ab'],
   ['keeps peaks of the same length', 3, 'abc'],
-  ['pads shorter peaks with zeros', 5, 'abc\0\0']
+  ['pads shorter peaks with an audible level', 5, 'abc\xaa\xaa']
 ])('fitPeaks %s', (_, frameCount, expected) => {
   expect(fitPeaks('abc', frameCount)).toBe(expected)
 })
