@@ -47,7 +47,7 @@ const { App } = createApp({
   pinHasher: createPinHasher({ privacyModule: HushtapePrivacy }),
   recentsPreview: createRecentsPreview({ privacyModule: HushtapePrivacy }),
   recorder: createRecorder({ recorderModule: HushtapeRecorder, NativeEventEmitter }),
-  shareSheet: createShareSheet({ Share })
+  shareSheet: createShareSheet({ Share, privacyModule: HushtapePrivacy })
 })
 
 AppRegistry.registerComponent(appConfig.name, () => App)

@@ -20,7 +20,7 @@ export async function createBrowserServices (serviceOptions) {
     ...fakeServices,
     recorder: createBrowserRecorder({ fileSystem, isInForeground: appState.isInForeground, showNote }),
     AudioPlayer: createBrowserAudioPlayer({ fileSystem }),
-    shareSheet: createBrowserShareSheet({ fileSystem }),
+    shareSheet: { ...fakeServices.shareSheet, ...createBrowserShareSheet({ fileSystem }) },
     permissions: {
       ...permissions,
       requestMicrophone: async () => await permissions.requestMicrophone() && requestBrowserMicrophone(),

@@ -1,6 +1,7 @@
 export function createFakeShareSheet ({ fileSystem }) {
   const fileShares = []
   const sharedTexts = []
+  let isOpen = false
   let shouldRejectNextShare = false
 
   return {
@@ -15,9 +16,12 @@ export function createFakeShareSheet ({ fileSystem }) {
         if (!isShareable) throw new Error(`path must be a file in cacheDirectory, received '${path}'`)
       }
       fileShares.push(paths)
+      isOpen = true
     },
     async shareText (text) { sharedTexts.push(text) },
+    async dismissSheet () { isOpen = false },
 
+    isOpen: () => isOpen,
     /** Returns one array of paths for each time the sheet opened. */
     getFileShares: () => [...fileShares],
     getSharedTexts: () => [...sharedTexts],

@@ -2,7 +2,7 @@ import { createFileUrl } from '#platform/file-url.js'
 
 const AUDIO_MIME_TYPE = 'audio/mp4'
 
-export function createShareSheet ({ Share }) {
+export function createShareSheet ({ Share, privacyModule }) {
   // Many Android targets report a cancel after a successful share, so the result is discarded.
   async function openShareSheet (content) {
     await Share.open({ ...content, failOnCancel: false })
@@ -15,6 +15,7 @@ export function createShareSheet ({ Share }) {
       const files = urls.length === 1 ? { url: urls[0] } : { urls }
       await openShareSheet({ ...files, type: AUDIO_MIME_TYPE })
     },
-    shareText: text => openShareSheet({ message: text })
+    shareText: text => openShareSheet({ message: text }),
+    dismissSheet: () => privacyModule.dismissShareSheet()
   }
 }

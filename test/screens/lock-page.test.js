@@ -385,3 +385,39 @@ describe('biometrics', () => {
     expect(app.getRow(RECORDING_NAME)).toBeOnTheScreen()
   })
 })
+
+describe('leaving the app', () => {
+  test('during the PIN check still locks it after the timeout', async () => {
+    const app = await renderLockedApp()
+    const { appState, pinHasher } = app.services
+    const { derivePinHash } = pinHasher
+    pinHasher.derivePinHash = (pin, salt) => {
+      appState.enterBackground()
+      return derivePinHash(pin, salt)
+    }
+    await submitPin(TEST_PIN)
+
+    await app.suspendFor(LOCK_TIMEOUT_MS)
+
+    expectOnlyLockPage()
+  })
+
+  test('covers the pages until the return is handled', async () => {
+    const app = await renderUnlockedApp({ settings: { hideFromRecents: true } })
+
+    await app.enterBackground()
+
+    expect(screen.getByTestId('background-cover')).toBeOnTheScreen()
+  })
+
+  test('with the share sheet open closes the sheet when the lock engages', async () => {
+    const app = await renderUnlockedApp()
+    await app.openRecording(RECORDING_NAME)
+    await app.pressButton('Share')
+    expect(app.services.shareSheet.isOpen()).toBe(true)
+
+    await app.suspendFor(LOCK_TIMEOUT_MS)
+
+    expect(app.services.shareSheet.isOpen()).toBe(false)
+  })
+})

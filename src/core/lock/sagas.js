@@ -7,7 +7,7 @@ import { guardSaga } from '#core/errors/guard-saga.js'
 import { ROUTES } from '#core/navigation/routes.js'
 import { pageOpened, pagesReplaced } from '#core/navigation/slice.js'
 import { selectIsRecordingActive } from '#core/recorder/slice.js'
-import { waitUntil } from '#core/saga-effects.js'
+import { takeEveryChange, waitUntil } from '#core/saga-effects.js'
 import { selectBiometryType } from '#core/settings/device-slice.js'
 import { refreshBiometryType } from '#core/settings/sagas.js'
 import { selectSettings } from '#core/settings/slice.js'
@@ -22,8 +22,12 @@ import {
 
 const PROMPT_TEXTS = { promptMessage: 'Unlock Hushtape', cancelButtonText: 'Use PIN' }
 
+const selectIsLockEnabled = state => selectSettings(state).lockEnabled
+
+/** Also runs when an unlock or a new PIN completes, since the user may have left the app during the hash. */
 function * recordBackgroundTime () {
-  if ((yield select(selectSettings)).lockEnabled) yield put(backgroundTimeChanged(Date.now()))
+  const isTimeoutRunning = (yield select(selectIsLockEnabled)) && !(yield select(selectIsInForeground))
+  yield put(backgroundTimeChanged(isTimeoutRunning ? Date.now() : null))
 }
 
 function * engageLockIfDue () {
@@ -36,6 +40,7 @@ function * engageLockIfDue () {
 
 function * releaseLock () {
   yield put((yield select(selectIsRecordingActive)) ? pagesReplaced(ROUTES.recording) : pageOpened(ROUTES.library))
+  yield call(recordBackgroundTime)
   yield put(lockReleased())
 }
 
@@ -64,6 +69,7 @@ function * unlockWithBiometrics (action) {
 export function * watchLock () {
   yield fork(watchCooldown)
   yield takeEvery(appBackgrounded.type, recordBackgroundTime)
+  yield takeEveryChange(selectIsLockEnabled, recordBackgroundTime)
   yield takeEvery(appForegrounded.type, engageLockIfDue)
   yield takeLeading(unlockPinSubmitted.type, guardSaga('checkPin', unlockWithPin))
   yield takeLeading([lockScreenShown.type, biometricPromptRequested.type], guardSaga('promptBiometrics', unlockWithBiometrics, null))

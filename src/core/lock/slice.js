@@ -25,8 +25,7 @@ const slice = createSlice({
       Object.assign(state, { isLocked: true, hasPrompted: false, isPinWrong: false })
     },
     lockReleased (state) {
-      // The biometric prompt can put Android in the background, and that time must not lock the app again.
-      Object.assign(state, { isLocked: false, backgroundedAtMs: null, isPinWrong: false })
+      Object.assign(state, { isLocked: false, isPinWrong: false })
     },
     backgroundTimeChanged (state, { payload: backgroundedAtMs }) {
       state.backgroundedAtMs = backgroundedAtMs

@@ -16,26 +16,39 @@ import { createShareCopies, makeSpaceForCopies } from '#storage/share-copies.js'
 
 import { errorReportShareRequested, shareCancelRequested, sharePreparingChanged, shareRequested } from './slice.js'
 
-/** One damaged or missing recording must not keep the others from being exported. */
-function * listShareableRecordings (recordingIds) {
+function * listRecordingsWithAudio (recordingIds) {
   const recordings = []
   for (const recordingId of recordingIds) {
     const recording = yield select(selectRecording, recordingId)
     if (recording && recording.status !== 'damaged' && !(yield call(isAudioMissing, recording))) recordings.push(recording)
   }
-  const recordingCount = recordingIds.length - recordings.length
-  if (recordingCount > 0) yield put(noticeRaised({ kind: 'shareSkippedRecordings', recordingCount }))
   return recordings
+}
+
+/** Returns the recordings that could be joined. Only a lack of space fails the whole share. */
+function * joinRecordings (recordings) {
+  const joinedRecordings = []
+  for (const { id } of recordings) {
+    try {
+      joinedRecordings.push(yield call(requireJoinedRecording, id))
+    } catch (error) {
+      if (error.missingBytes > 0) throw error
+    }
+  }
+  return joinedRecordings
 }
 
 function * createCopies (recordingIds) {
   const { fileSystem } = yield getContext('services')
-  const shareableRecordings = yield call(listShareableRecordings, recordingIds)
-  if (shareableRecordings.length === 0) return null
-  yield call(makeSpaceForCopies, fileSystem, shareableRecordings)
+  const recordingsWithAudio = yield call(listRecordingsWithAudio, recordingIds)
+  if (recordingsWithAudio.length > 0) yield call(makeSpaceForCopies, fileSystem, recordingsWithAudio)
+  const recordings = yield call(joinRecordings, recordingsWithAudio)
 
-  const recordings = []
-  for (const { id } of shareableRecordings) recordings.push(yield call(requireJoinedRecording, id))
+  // One damaged or missing recording must not keep the others from being exported.
+  const skippedCount = recordingIds.length - recordings.length
+  if (skippedCount > 0) yield put(noticeRaised({ kind: 'shareSkippedRecordings', recordingCount: skippedCount }))
+  if (recordings.length === 0) return null
+
   const paths = yield call(runFileJob, { kind: 'share', recordingIds }, createShareCopies, { recordings })
   // The sheet must not open above the Lock screen when the user returns to the app.
   yield call(waitUntil, state => selectIsInForeground(state) && !selectIsLockDue(state, Date.now()))
@@ -79,6 +92,8 @@ function * shareErrorReport () {
 }
 
 export function * watchShare () {
+  const { shareSheet } = yield getContext('services')
+  yield takeEvery(lockEngaged.type, guardSaga('dismissShareSheet', shareSheet.dismissSheet, null))
   yield fork(watchShareRequests)
   yield takeEvery(errorReportShareRequested.type, guardSaga('openShareSheet', shareErrorReport, 'shareFailed'))
 }

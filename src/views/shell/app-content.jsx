@@ -8,6 +8,7 @@ import { AppDialogs } from '#views/dialogs/app-dialogs.jsx'
 import { StorageErrorPage } from '#views/pages/failure/storage-error-page.jsx'
 import { UnexpectedErrorPage } from '#views/pages/failure/unexpected-error-page.jsx'
 
+import { BackgroundCover } from './background-cover.jsx'
 import { ErrorBoundary } from './error-boundary.jsx'
 import { LockedContent } from './locked-content.jsx'
 import { PageStack } from './page-stack.jsx'
@@ -20,6 +21,7 @@ export function AppContent () {
       renderFallback={retry => <UnexpectedErrorPage onRetry={retry} />}
     >
       <LockGate />
+      <BackgroundCover />
     </ErrorBoundary>
   )
 }

@@ -4,6 +4,7 @@ import { createFileSystem } from '#platform/file-system.js'
 import { createPinHasher } from '#platform/pin-hasher.js'
 import { createRecentsPreview } from '#platform/recents-preview.js'
 import { createRecorder } from '#platform/recorder.js'
+import { createShareSheet } from '#platform/share-sheet.js'
 import { extractBlock, formatSignature, listNames, readSource } from '#test/native/support/contract-source.js'
 
 /** Adds to `fieldNames` every field that is read, at any depth. */
@@ -59,7 +60,8 @@ export async function readJavaScriptContract () {
     createAudioSession({ audioSessionModule: createModule('audioSessionModule'), NativeEventEmitter }),
     createFileSystem({ reactNativeFs, storageModule: createModule('storageModule'), platformName: 'android' }),
     createPinHasher({ privacyModule }),
-    createRecentsPreview({ privacyModule })
+    createRecentsPreview({ privacyModule }),
+    { dismissSheet: createShareSheet({ privacyModule }).dismissSheet }
   ]
 
   for (const [methodName, method] of services.flatMap(Object.entries)) {
