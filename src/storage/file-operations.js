@@ -10,7 +10,12 @@ export async function listDirectory (fileSystem, path) {
 
 /** Removes a file or a directory tree. A missing path is not an error. */
 export async function removePath (fileSystem, path) {
-  if (await fileSystem.exists(path)) await fileSystem.unlink(path)
+  try {
+    if (await fileSystem.exists(path)) await fileSystem.unlink(path)
+  } catch (error) {
+    // Another task can remove path between the two calls.
+    if (await fileSystem.exists(path)) throw error
+  }
 }
 
 export async function emptyDirectory (fileSystem, path) {

@@ -277,7 +277,7 @@ describe('recording bar', () => {
   }
 
   test('shows the elapsed time, while the list leaves out the active recording', async () => {
-    const app = await renderRecordingApp()
+    await renderRecordingApp()
 
     expect(screen.getByText('00:03', { includeHiddenElements: true })).toBeOnTheScreen()
     expect(listRowNames()).toEqual(['Alpha'])

@@ -193,3 +193,16 @@ test('300 recordings with duplicate names export as 300 files', async () => {
   expect(new Set(listSharedFileNames(app).map(fileName => fileName.toLowerCase())).size).toBe(300)
   expect(listCopyFileNames(app)).toHaveLength(300)
 })
+
+test('a recording that cannot be joined does not keep the others from being shared', async () => {
+  const app = await renderApp({
+    recordings: createRecordings('Alpha', { name: 'Beta', filePath: null }),
+    interceptOperation ({ name, path: filePath }) {
+      if (name === 'readFile' && filePath.endsWith('.aac')) throw new Error('EIO')
+    }
+  })
+
+  await shareAllRecordings(app, 'Alpha')
+
+  expect(listSharedFileNames(app)).toEqual(['Alpha.m4a'])
+})

@@ -70,13 +70,25 @@ describe('starting', () => {
     expect(getNotification(app).state).toBe('starting')
   })
 
-  test('the foreground service is not started from the background', async () => {
+  test('neither the service nor the recorder starts from the background', async () => {
     const app = await renderApp()
     app.services.permissions.requestNotifications = async () => app.services.appState.enterBackground()
 
     await app.pressButton('Record')
 
     expect(getNotification(app)).toBeNull()
+    expect(app.services.recorder.isMicrophoneOpen()).toBe(false)
+  })
+
+  test('a permission request that is never answered ends with a message', async () => {
+    const app = await renderApp()
+    app.services.permissions.requestMicrophone = () => new Promise(() => {})
+    await app.pressButton('Record')
+    await app.suspendFor(1000)
+
+    await advanceTime(START_TIMEOUT_MS)
+
+    expect(screen.getByText('Recording didn’t start')).toBeOnTheScreen()
   })
 
   test('the player is unmounted before the recorder starts', async () => {
@@ -291,6 +303,15 @@ describe('stopping', () => {
     await app.pressButton('Stop')
 
     expect(screen.getByLabelText('Name')).toBeOnTheScreen()
+  })
+
+  test('a read error during the join does not mark the recording as damaged', async () => {
+    const app = await startRecording()
+    app.services.fileSystem.readFile = () => Promise.reject(new Error('EIO'))
+
+    await app.pressButton('Stop')
+
+    expect(app.readStoredRecordings()).toEqual([expect.objectContaining({ status: 'saved', filePath: null })])
   })
 
   test('Stop before the first frame leaves no row', async () => {

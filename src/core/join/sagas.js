@@ -20,19 +20,23 @@ function isUnread (recording) {
   return isUnfinished(recording) || recording.status === 'damaged' || recording.durationMs === 0
 }
 
-/** Runs joinRecordingFiles or measureRecordingFiles, and puts what it found into the row. */
-function * readAudioIntoRow (readFiles, { recordingId, joinedStatus }) {
-  const { audioFields, segments } = yield call(runFileJob, { kind: 'join', recordingIds: [recordingId] }, readFiles, { recordingId })
-  const recording = yield select(selectRecording, recordingId)
-  if (!recording) return
+/** Returns the changes to a row whose audio has been read. */
+export function createAudioChanges ({ recording, audioFields, joinedStatus }) {
   const { durationMs, sizeBytes } = audioFields
-  const changes = {
+  return {
     ...audioFields,
     status: isUnread(recording) ? joinedStatus : recording.status,
     bitrateKbps: recording.bitrateKbps || Math.round(sizeBytes * BITS_PER_BYTE / durationMs),
     bookmarks: recording.bookmarks.map(bookmark => ({ ...bookmark, positionMs: Math.min(bookmark.positionMs, durationMs) }))
   }
-  yield put(recordingUpdated({ recordingId, changes, segments }))
+}
+
+/** Runs joinRecordingFiles or measureRecordingFiles, and puts what it found into the row. */
+function * readAudioIntoRow (readFiles, { recordingId, joinedStatus }) {
+  const { audioFields, segments } = yield call(runFileJob, { kind: 'join', recordingIds: [recordingId] }, readFiles, { recordingId })
+  const recording = yield select(selectRecording, recordingId)
+  if (!recording) return
+  yield put(recordingUpdated({ recordingId, changes: createAudioChanges({ recording, audioFields, joinedStatus }), segments }))
 }
 
 /** Removes the segments of a joined recording. The row is saved first, and lists them until they are gone. */
@@ -49,13 +53,16 @@ function * markDamaged (recordingId) {
 
 /** Makes a recording that could not be joined playable from its segments. */
 function * keepSegments (request) {
+  const { recordingId, joinedStatus } = request
   try {
     yield call(readAudioIntoRow, measureRecordingFiles, request)
   } catch (error) {
     if (error instanceof JobCancelledError) return
     yield put(errorOccurred('measureSegments', error))
-    // The files stay, and the next launch reads a damaged row again.
-    yield call(markDamaged, request.recordingId)
+    if (error instanceof AudioFormatError) return yield call(markDamaged, recordingId)
+    // A read error says nothing about the audio. A row whose duration is unknown waits for the next launch.
+    const recording = yield select(selectRecording, recordingId)
+    if (recording?.durationMs > 0) yield put(recordingUpdated({ recordingId, changes: { status: joinedStatus } }))
   }
 }
 

@@ -1,6 +1,7 @@
-import { call, delay, fork, getContext, put, race, select } from 'redux-saga/effects'
+import { call, delay, fork, getContext, put, race, select, take } from 'redux-saga/effects'
 import { v4 as createUuid } from 'uuid'
 
+import { appBackgrounded, appForegrounded, selectIsInForeground } from '#core/app/slice.js'
 import { guardSaga } from '#core/errors/guard-saga.js'
 import { errorOccurred } from '#core/errors/slice.js'
 import { recordingsAdded } from '#core/library/slice.js'
@@ -44,6 +45,14 @@ function * failAfterTimeout () {
   throw Object.assign(new Error(`startRecording exceeded START_TIMEOUT_MS (${START_TIMEOUT_MS})`), { code: 'timeout' })
 }
 
+/** A permission request never settles when Android destroys the activity behind its dialog. */
+function * failAfterUnansweredReturn () {
+  while (true) {
+    yield take(appForegrounded.type)
+    yield race([call(failAfterTimeout), take(appBackgrounded.type)])
+  }
+}
+
 function * releaseRecorder (recordingId) {
   const { fileSystem, recorder } = yield getContext('services')
   yield call(recorder.stopRecording)
@@ -64,7 +73,10 @@ export function * startRecording () {
 
   const recordingId = createUuid()
   try {
-    if (!(yield call(requestPermissions))) return yield call(showStartFailure, 'microphoneDenied')
+    const [isMicrophoneGranted] = yield race([call(requestPermissions), call(failAfterUnansweredReturn)])
+    if (!isMicrophoneGranted) return yield call(showStartFailure, 'microphoneDenied')
+    // Neither system lets an app open the microphone from the background.
+    yield call(waitUntil, selectIsInForeground)
     yield put(microphoneGranted())
     const [format] = yield race([call(startRecorder, recordingId), call(failAfterTimeout)])
     const { sampleRateHz, channels, bitrateKbps, micSource } = format

@@ -20,7 +20,7 @@ export function NameDialog ({ recordingId }) {
 
   return (
     <TextInputDialog
-      title='Name your recording'
+      title='Save as'
       label='Name'
       initialValue={recording.name}
       validate={getNameErrorMessage}
@@ -38,7 +38,7 @@ function SavingStatus ({ recording }) {
   const statusText = joinProgress === null ? 'saved on this phone' : 'finishing'
   return (
     <View style={styles.status}>
-      <Text variant='caption' color='textSecondary'>{`${formatDuration(recording.durationMs)} · ${statusText}`}</Text>
+      <Text variant='caption' color='textSecondary' style={styles.text}>{`${formatDuration(recording.durationMs)} · ${statusText}`}</Text>
       {joinProgress !== null && <ProgressBar label='Saving' progress={joinProgress} style={styles.progress} />}
     </View>
   )
@@ -46,5 +46,6 @@ function SavingStatus ({ recording }) {
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flexShrink: 1 },
   progress: { flex: 1 }
 })

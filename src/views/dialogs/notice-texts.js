@@ -51,7 +51,7 @@ const TEXT_FACTORIES = {
   }),
   shareSkippedRecordings: ({ recordingCount }) => ({
     title: 'Audio missing',
-    message: `${formatCount(recordingCount, 'recording')} couldn’t be shared because the audio is missing or damaged.`
+    message: `${formatCount(recordingCount, 'recording')} couldn’t be shared because the audio is missing or can’t be read.`
   }),
   shareFailed: () => ({ title: 'Couldn’t share', message: 'Nothing was sent, and nothing was changed. Try again.' }),
   trimNeedsSpace: ({ missingBytes }) => ({

@@ -13,6 +13,7 @@ import { formatChannels, formatSampleRate } from '#views/formatting/quantities.j
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { SPACING } from '#views/styles/layout.js'
+import { TEXT_VARIANTS } from '#views/styles/typography.js'
 import { TIME_AXIS_STYLE } from '#views/waveform/time-axis.js'
 
 import { LevelMeter } from './level-meter.jsx'
@@ -21,12 +22,14 @@ import { RollingWaveform } from './rolling-waveform.jsx'
 const PHASE_LABELS = { starting: 'Starting', recording: 'Recording', paused: 'Paused', finalizing: 'Stopped', idle: 'Stopped' }
 const QUALITY_LABELS = { standard: 'Standard', high: 'High', max: 'Max', custom: 'Custom' }
 const TIMER_GLYPH_WIDTH = 42
+const MIN_WIDTH_FOR_CHANNELS = 320
 const NO_BOOKMARKS = []
 
 const selectBookmarks = state => selectRecording(state, selectRecorder(state).recordingId)?.bookmarks ?? NO_BOOKMARKS
 
-function formatQuality ({ qualityName, sampleRateHz, channels }) {
-  return `${QUALITY_LABELS[qualityName]} · ${formatSampleRate(sampleRateHz)} ${formatChannels(channels)}`
+function formatQuality ({ qualityName, sampleRateHz, channels }, panelWidth) {
+  const shortLabel = `${QUALITY_LABELS[qualityName]} · ${formatSampleRate(sampleRateHz)}`
+  return panelWidth > 0 && panelWidth < MIN_WIDTH_FOR_CHANNELS ? shortLabel : `${shortLabel} ${formatChannels(channels)}`
 }
 
 export function RecordingDisplay ({ isCompact }) {
@@ -43,7 +46,7 @@ export function RecordingDisplay ({ isCompact }) {
     <DisplayPanel onLayout={onLayout} style={styles.panel}>
       <View style={[styles.labels, isCompact && styles.compactLabels]}>
         <DisplayStatus label={PHASE_LABELS[phase]} isLive={isLive} />
-        {format && <DisplayText color='displaySecondary'>{formatQuality(format)}</DisplayText>}
+        {format && <DisplayText color='displaySecondary'>{formatQuality(format, width)}</DisplayText>}
       </View>
       <View style={[styles.timerArea, !isCompact && styles.regularTimerArea]}>
         <ElapsedTime panelWidth={width} />
@@ -73,7 +76,7 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 1 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md, padding: SPACING.lg, paddingBottom: 0 },
   compactLabels: { paddingTop: SPACING.md, paddingHorizontal: SPACING.md },
-  timerArea: { alignItems: 'center', justifyContent: 'center' },
+  timerArea: { alignItems: 'center', justifyContent: 'center', minHeight: TEXT_VARIANTS.displayTimer.lineHeight },
   regularTimerArea: { flexGrow: 2 },
   timer: { flexDirection: 'row', alignItems: 'baseline', ...TIME_AXIS_STYLE },
   waveform: { flexGrow: 4, minHeight: 56 },

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.lg,
     minHeight: 36
   },
   saving: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, flexShrink: 1 }
