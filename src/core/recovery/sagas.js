@@ -6,33 +6,50 @@ import { call, getContext, put, select, takeEvery } from 'redux-saga/effects'
 import { finishDeletion } from '#core/deletion/sagas.js'
 import { guardSaga } from '#core/errors/guard-saga.js'
 import { joinRequested } from '#core/join/actions.js'
-import { removeJoinedSegments, retryPendingJoins } from '#core/join/sagas.js'
+import { createAudioChanges, removeJoinedSegments, retryPendingJoins } from '#core/join/sagas.js'
 import { isUnfinished, selectRecording } from '#core/library/selectors.js'
 import { recordingsAdded, recordingUpdated } from '#core/library/slice.js'
 import { noticeRaised } from '#core/notices/slice.js'
+import { measureRecordingFiles } from '#storage/join-recording.js'
 import { createRecordingRow } from '#storage/library-schema.js'
 import { listRecordingFiles, removeDirectoryWithoutAudio } from '#storage/recording-files.js'
 import { appendNameSuffix } from '#storage/recording-name.js'
 
 import { recoveredRecordingKept } from './slice.js'
 
+// Each change of the library saves all of it, so restored rows enter it complete and in batches.
+const RESTORE_BATCH_SIZE = 100
+
+const readJoinedFile = guardSaga('readJoinedFile', measureRecordingFiles, null)
+
 /** Returns a row for a directory that has none, or null when the directory holds no audio. */
 function * createRowFromFiles (recordingId) {
   const { fileSystem } = yield getContext('services')
   if (yield call(removeDirectoryWithoutAudio, fileSystem, recordingId)) return null
   const { hasJoinedFile, modifiedAt } = yield call(listRecordingFiles, fileSystem, recordingId)
-  // Without a filePath, the join reads the format and the duration from the files.
-  return createRecordingRow({ id: recordingId, createdAt: modifiedAt, status: hasJoinedFile ? 'saved' : 'finalizing' })
+  const recording = createRecordingRow({ id: recordingId, createdAt: modifiedAt, status: hasJoinedFile ? 'saved' : 'finalizing' })
+  const { audioFields } = (hasJoinedFile && (yield call(readJoinedFile, { fileSystem, recordingId }))) || {}
+  // A row without a filePath goes to the join, which reads its segments or marks it as damaged.
+  return audioFields ? { ...recording, ...createAudioChanges({ recording, audioFields, joinedStatus: 'saved' }) } : recording
+}
+
+function * restoreRows (recordingIds) {
+  const rows = []
+  for (const recordingId of recordingIds) {
+    const row = yield call(guardSaga('restoreRow', createRowFromFiles, null), recordingId)
+    if (row) rows.push(row)
+  }
+  if (rows.length > 0) yield put(recordingsAdded(rows))
+  return rows
 }
 
 function * restoreMissingRows ({ library, directoryIds, isLibraryLost }) {
   const knownIds = new Set(library.recordings.map(({ id }) => id))
+  const missingIds = directoryIds.filter(id => !knownIds.has(id))
   const restoredRows = []
-  for (const recordingId of directoryIds.filter(id => !knownIds.has(id))) {
-    const row = yield call(guardSaga('restoreRow', createRowFromFiles, null), recordingId)
-    if (row) restoredRows.push(row)
+  for (let index = 0; index < missingIds.length; index += RESTORE_BATCH_SIZE) {
+    restoredRows.push(...(yield call(restoreRows, missingIds.slice(index, index + RESTORE_BATCH_SIZE))))
   }
-  if (restoredRows.length > 0) yield put(recordingsAdded(restoredRows))
 
   // An unfinished row gets the recovery dialog, which needs no notice beside it.
   if (isLibraryLost || !restoredRows.every(isUnfinished)) {
