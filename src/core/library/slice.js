@@ -22,7 +22,11 @@ const slice = createSlice({
   name: 'library',
   initialState: { recordings: [], segments: [] },
   reducers: {
-    libraryLoaded: (state, { payload: library }) => library,
+    libraryLoaded (state, { payload: library }) {
+      // Immer skips a frozen row. Its own deep freeze of every field takes longer than parsing the file.
+      library.recordings.forEach(Object.freeze)
+      return library
+    },
     recordingsAdded (state, { payload: recordings }) {
       state.recordings = [...original(state).recordings, ...recordings]
     },

@@ -3,16 +3,33 @@
 import { createLastResultSelector, selectRecordings } from '#core/library/selectors.js'
 import { selectActiveRecordingId } from '#core/recorder/slice.js'
 
+import { createIncrementalSorter } from './incremental-sorter.js'
 import { createSearchKey } from './search-key.js'
 import { selectSearchText, selectSelectedIds, selectSortOrder } from './slice.js'
 
 const compareNames = new Intl.Collator(undefined, { numeric: true, sensitivity: 'accent' }).compare
 
+const compareByNewest = (first, second) => second.createdAtMs - first.createdAtMs
+
 // Sorting is stable and starts from newest first, so that order breaks every tie.
 const SORT_FUNCTIONS = {
   newest: entries => entries,
-  name: entries => [...entries].sort((first, second) => compareNames(first.name, second.name)),
+  // The collator is slow, so a rename or a deletion must not compare all names again.
+  name: createIncrementalSorter((first, second) => compareNames(first.name, second.name) || compareByNewest(first, second)),
   longest: entries => [...entries].sort((first, second) => second.durationMs - first.durationMs)
+}
+
+const entriesByRecording = new WeakMap()
+
+/** Returns the same entry for as long as the row is unchanged. */
+function getEntry (recording) {
+  let entry = entriesByRecording.get(recording)
+  if (!entry) {
+    const { id, name, durationMs, createdAt } = recording
+    entry = { id, name, durationMs, createdAtMs: Date.parse(createdAt), searchKey: createSearchKey(name) }
+    entriesByRecording.set(recording, entry)
+  }
+  return entry
 }
 
 function haveSameListFields (firstRecordings, secondRecordings) {
@@ -29,11 +46,10 @@ const selectListedRecordings = createLastResultSelector(
   { resultEqualityCheck: haveSameListFields }
 )
 
-const selectEntriesByNewest = createLastResultSelector([selectListedRecordings], recordings => recordings
-  .map(({ id, name, durationMs, createdAt }) => (
-    { id, name, durationMs, createdAtMs: Date.parse(createdAt), searchKey: createSearchKey(name) }
-  ))
-  .sort((first, second) => second.createdAtMs - first.createdAtMs))
+const selectEntriesByNewest = createLastResultSelector(
+  [selectListedRecordings],
+  recordings => recordings.map(getEntry).sort(compareByNewest)
+)
 
 const selectSortedEntries = createLastResultSelector(
   [selectEntriesByNewest, selectSortOrder],
