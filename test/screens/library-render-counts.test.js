@@ -1,44 +1,15 @@
-import { screen } from '@testing-library/react-native'
-
 import { createRecordings, playFromLibrary, typeSearchText } from '#test/support/library-actions.js'
 import { advanceTime, renderApp } from '#test/support/render-app.jsx'
+import { countRenders, listRenderedNames } from '#test/support/render-counts.js'
 import { AD_TOUCH_DELAY_MS } from '#views/pages/library/ad-slot.jsx'
 
 const PROGRESS_INTERVAL_MS = 100
 const LEVEL_INTERVAL_MS = 50
-// Enough events to change the displayed second.
-const EVENT_COUNT = 25
 const LIBRARY_COMPONENTS = ['LibraryPage', 'RecordingList', 'RecordingRow', 'RowContent', 'LibraryFooter']
-
-// A component that renders gives its first child a new props object; one that React skips does not.
-function captureOutputs () {
-  const components = screen.UNSAFE_root.findAll(({ type }) => typeof type === 'function')
-  return new Map(components.map(component => [component, component.children[0]?.props]))
-}
-
-/** Runs sendEvent eventCount times, and returns a Map from the name of each mounted component to its render count. */
-async function countRenders (sendEvent, eventCount = EVENT_COUNT) {
-  let previousOutputs = captureOutputs()
-  const renderCounts = new Map([...previousOutputs.keys()].map(({ type }) => [type.name, 0]))
-  for (let eventIndex = 0; eventIndex < eventCount; eventIndex++) {
-    await sendEvent()
-    const outputs = captureOutputs()
-    for (const [component, output] of outputs) {
-      const { name } = component.type
-      if (output !== previousOutputs.get(component)) renderCounts.set(name, (renderCounts.get(name) ?? 0) + 1)
-    }
-    previousOutputs = outputs
-  }
-  return renderCounts
-}
 
 /** A name that is not mounted fails too, so a renamed component cannot pass unnoticed. */
 function expectNoRenders (renderCounts, componentNames) {
   expect(componentNames.map(name => [name, renderCounts.get(name)])).toEqual(componentNames.map(name => [name, 0]))
-}
-
-function listRenderedNames (renderCounts) {
-  return [...renderCounts].filter(([, renderCount]) => renderCount > 0).map(([name]) => name)
 }
 
 const sendProgressTick = () => advanceTime(PROGRESS_INTERVAL_MS)
