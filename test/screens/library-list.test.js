@@ -222,7 +222,7 @@ describe('playing bar', () => {
     expect(screen.getByText('0:02 / 0:10', { includeHiddenElements: true })).toBeOnTheScreen()
   })
 
-  test('comes with a mark on the playing row only', async () => {
+  test('highlights only the playing row', async () => {
     const app = await renderPlayingApp()
 
     expect(app.getRow('Alpha')).toHaveAccessibleName(/in the player$/)
@@ -257,7 +257,7 @@ describe('playing bar', () => {
     expect(app.services.AudioPlayer.isMounted()).toBe(false)
   })
 
-  test('goes with the playback when the playing recording is deleted', async () => {
+  test('is removed, and the playback stops, when the playing recording is deleted', async () => {
     const app = await renderPlayingApp()
 
     await chooseMenuAction(app, 'Alpha', 'Delete')
@@ -283,7 +283,7 @@ describe('recording bar', () => {
     expect(listRowNames()).toEqual(['Alpha'])
   })
 
-  test('leads back to the Recording page', async () => {
+  test('navigates to the Recording page', async () => {
     const app = await renderRecordingApp()
 
     await app.pressButton('Return to recording')

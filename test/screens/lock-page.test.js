@@ -101,7 +101,7 @@ describe('attempt limit', () => {
 
   test('the cooldown counts down without announcing each second', async () => {
     await renderCooldown()
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear()
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear()
 
     await advanceTime(3000)
 
@@ -150,7 +150,7 @@ describe('attempt limit', () => {
   })
 })
 
-describe('engaging', () => {
+describe('lock activation', () => {
   test('a cold start shows only the Lock page', async () => {
     await renderLockedApp()
 
@@ -287,7 +287,7 @@ describe('during a recording', () => {
     expect(screen.getByDisplayValue(/^Recording \d{4}/)).toBeOnTheScreen()
   })
 
-  test('the keypad leads back to the recording', async () => {
+  test('the keypad navigates back to the recording', async () => {
     const app = await renderLockedRecording()
     await app.pressButton('Unlock')
 

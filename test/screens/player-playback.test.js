@@ -5,7 +5,7 @@ import { getTimer, layOutWaveforms, listPaths, renderPlayer, tapWaveform, WAVEFO
 import { advanceTime, createRecording, renderApp, runAndSettle } from '#test/support/render-app.jsx'
 
 const LOW_AVAILABLE_BYTES = 19_000_000
-const AMPLE_AVAILABLE_BYTES = 1_000_000_000
+const HIGH_AVAILABLE_BYTES = 1_000_000_000
 
 const getPlayerProps = app => app.services.AudioPlayer.getProps()
 
@@ -28,7 +28,7 @@ describe('position', () => {
     expect(getPlayerProps(app).cue).toEqual({ positionMs: 31_000 })
   })
 
-  test('Play starts over after the end', async () => {
+  test('Play restarts at position 0 after the end', async () => {
     const app = await renderPlaying({ recording: { lastPositionMs: 119_500 } })
     await advanceTime(1000)
     expect(screen.getByText('Ended')).toBeOnTheScreen()
@@ -209,7 +209,7 @@ describe('a recording that could not be joined', () => {
 
   test('moves to the joined file without losing its position', async () => {
     const app = await renderPlaying(createUnjoinedOptions(70_000))
-    app.fileSystem.setAvailableBytes(AMPLE_AVAILABLE_BYTES)
+    app.fileSystem.setAvailableBytes(HIGH_AVAILABLE_BYTES)
 
     await app.pressButton('Share')
 

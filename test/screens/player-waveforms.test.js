@@ -77,7 +77,7 @@ describe('detail waveform', () => {
     expect(getCuePositionMs(app)).toBe(31_200)
   })
 
-  test('a fling keeps moving, and seeks where it comes to rest', async () => {
+  test('a fling keeps moving, and seeks to its final position', async () => {
     const app = await renderPlayingWaveforms({ lastPositionMs: 30_000 })
 
     await dragAndRelease('detail-waveform-pan', { translationX: 0, velocityX: -20 * DETAIL_WIDTH_PER_SECOND })
@@ -86,7 +86,7 @@ describe('detail waveform', () => {
     expect(getCuePositionMs(app)).toBe(38_000)
   })
 
-  test('a finger that rests before it lifts starts no momentum', async () => {
+  test('a touch that is stationary before its release starts no momentum', async () => {
     const app = await renderPlayingWaveforms({ lastPositionMs: 30_000 })
     const releaseDrag = await startDrag('detail-waveform-pan', { translationX: 0, velocityX: -20 * DETAIL_WIDTH_PER_SECOND })
     await advanceTime(300)

@@ -119,7 +119,7 @@ describe('while recording', () => {
     expect(screen.getByText('1 h left')).toBeOnTheScreen()
   })
 
-  test('leaving the page keeps recording, and the bar in the Library leads back', async () => {
+  test('leaving the page keeps recording, and the bar in the Library navigates back to it', async () => {
     const app = await startRecording()
     await app.pressButton('Back')
     await app.captureAudio(2000)
@@ -211,7 +211,7 @@ describe('interruptions', () => {
     expect(app.readStoredRecordings()).toEqual([expect.objectContaining({ status: 'saved', durationMs: 2508 })])
   })
 
-  test('a stop by the recorder in the background is told in a notification', async () => {
+  test('a stop by the recorder in the background is reported in a notification', async () => {
     const app = await startRecording()
     await app.enterBackground()
 
@@ -220,7 +220,7 @@ describe('interruptions', () => {
     expect(app.services.notificationService.getMessages()).toEqual([expect.objectContaining({ title: 'Recording stopped and saved' })])
   })
 
-  test('a stop whose events were lost is saved when the app wakes', async () => {
+  test('a stop whose events were lost is saved when the app enters the foreground', async () => {
     const app = await startRecording()
     await app.enterBackground()
     app.services.recorder.setDroppingEvents(true)

@@ -72,7 +72,7 @@ describe('the recovery dialog', () => {
     expect(relaunchedApp.getButton('Keep')).toBeOnTheScreen()
   })
 
-  test('offers several recordings in turn', async () => {
+  test('offers several recordings sequentially', async () => {
     const app = await renderApp({ recordings: [createInterruptedRecording(), createInterruptedRecording({ durationMs: 9100 })] })
 
     await app.pressButton('Keep')

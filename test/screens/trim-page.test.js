@@ -149,7 +149,7 @@ describe('saving', () => {
     expect(await readDataFile(app, originalFields.filePath)).toBe(originalAudio)
   })
 
-  test('leaves nothing behind when it is cancelled', async () => {
+  test('removes its partial output when it is cancelled', async () => {
     const app = await renderTrimmedRange()
     const initialFiles = app.listDataFiles()
     const { appendFile } = app.services.fileSystem
@@ -169,7 +169,7 @@ describe('saving', () => {
     expect(app.getButton(SAVE_LABEL)).toBeEnabled()
   })
 
-  test('without enough space says how much to free and leaves nothing behind', async () => {
+  test('without enough space says how much to free and removes its partial output', async () => {
     const app = await renderTrimmedRange()
     const initialFiles = app.listDataFiles()
     app.fileSystem.setAvailableBytes(30_000_000)

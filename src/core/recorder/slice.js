@@ -89,6 +89,7 @@ const slice = createSlice({
     selectRecorderPhase: state => state.phase,
     /** Whether the recorder is recording or paused. */
     selectIsRecordingActive: isActive,
+    selectIsRecordingPaused: state => state.phase === 'paused',
     selectActiveRecordingId: state => state.phase === 'idle' ? null : state.recordingId,
     /** The recording whose name dialog is due, or null. */
     selectNamingRecordingId: state => state.isAskingForName ? state.recordingId : null
@@ -101,5 +102,6 @@ export const {
   inputChanged, maxDurationMeasured, recordingFinalizing, recordingStopped, recordingDiscarded, recordingNamed, recordingSaved
 } = slice.actions
 export const {
-  selectRecorder, selectRecorderPhase, selectIsRecordingActive, selectActiveRecordingId, selectNamingRecordingId
+  selectRecorder, selectRecorderPhase, selectIsRecordingActive, selectIsRecordingPaused, selectActiveRecordingId,
+  selectNamingRecordingId
 } = slice.selectors

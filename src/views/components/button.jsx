@@ -4,10 +4,10 @@ import { useButtonVariant } from '#views/components/button-variants.js'
 import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
-import { SPACING } from '#views/styles/layout.js'
+import { LARGE_BUTTON_HEIGHT, SPACING } from '#views/styles/layout.js'
 
 /** label is written in sentence case. It wraps at large text sizes, which the label of Paper's Button cannot. */
-export function Button ({ label, accessibilityLabel = label, variant = 'outline', size = 'regular', icon, color, textVariant, style, ...touchableProps }) {
+export function Button ({ label, accessibilityLabel = label, variant = 'outline', size = 'regular', icon, color, style, ...touchableProps }) {
   const { contentColor, feedback, surfaceStyle } = useButtonVariant(variant)
   const isLarge = size === 'large'
 
@@ -19,7 +19,7 @@ export function Button ({ label, accessibilityLabel = label, variant = 'outline'
       style={[styles.button, surfaceStyle, isLarge && styles.large, style]}
     >
       {icon && <Icon name={icon} size={isLarge ? 24 : 18} color={color ?? contentColor} />}
-      <Text variant={textVariant ?? (isLarge ? 'buttonLarge' : 'button')} color={color ?? contentColor} align='center' style={styles.label}>
+      <Text variant={isLarge ? 'buttonLarge' : 'button'} color={color ?? contentColor} align='center' style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm
   },
-  large: { minHeight: 64 },
+  large: { minHeight: LARGE_BUTTON_HEIGHT },
   label: { flexShrink: 1 }
 })

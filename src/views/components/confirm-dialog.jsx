@@ -1,9 +1,10 @@
 import { Dialog } from '#views/components/dialog.jsx'
 
-export function ConfirmDialog ({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive = false, onConfirm, onCancel }) {
+/** Confirms an action that destroys something. */
+export function ConfirmDialog ({ title, message, confirmLabel, onConfirm, onCancel }) {
   const actions = [
-    { label: cancelLabel, onPress: () => onCancel() },
-    { label: confirmLabel, variant: isDestructive ? 'danger' : 'accent', onPress: () => onConfirm() }
+    { label: 'Cancel', onPress: () => onCancel() },
+    { label: confirmLabel, variant: 'danger', onPress: () => onConfirm() }
   ]
   return <Dialog title={title} message={message} actions={actions} onDismiss={() => onCancel()} />
 }

@@ -11,7 +11,7 @@ export function Icon ({ name, size = 24, color = 'textPrimary', style }) {
   const source = ICONS_MIRRORED_IN_RTL.has(name) ? { source: name, direction: 'auto' } : name
   return (
     <View aria-hidden style={style}>
-      <PaperIcon source={source} size={size} color={colors[color]} allowFontScaling={false} />
+      <PaperIcon source={source} size={size} color={colors[color]} />
     </View>
   )
 }

@@ -7,10 +7,10 @@ import { DISABLED_OPACITY } from '#views/styles/motion.js'
 import { createStylesHook } from '#views/styles/theme.js'
 
 /** options is a list of { value, label, description, isDisabled }. The caller closes the dialog in onSelect. */
-export function OptionPickerDialog ({ title, message, options, value, onSelect, onCancel }) {
+export function OptionPickerDialog ({ title, options, value, onSelect, onCancel }) {
   const cancelSelection = () => onCancel()
   return (
-    <Dialog title={title} message={message} actions={[{ label: 'Cancel', onPress: cancelSelection }]} onDismiss={cancelSelection}>
+    <Dialog title={title} actions={[{ label: 'Cancel', onPress: cancelSelection }]} onDismiss={cancelSelection}>
       <View role='radiogroup' aria-label={title}>
         {options.map(option => (
           <ControlRow

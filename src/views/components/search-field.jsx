@@ -13,7 +13,7 @@ function renderSearchIcon () {
 }
 
 /** label is both the placeholder and the accessible name. */
-export function SearchField ({ label, value, onChangeText, style }) {
+export function SearchField ({ label, value, onChangeText }) {
   const styles = useStyles()
   const { colors } = useTheme()
   // Replaces Paper's clear button, which is smaller than the minimum target and stays focusable while invisible.
@@ -34,9 +34,10 @@ export function SearchField ({ label, value, onChangeText, style }) {
       autoCorrect={false}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accentText}
+      selectionColor={colors.selection}
+      cursorColor={colors.accentText}
       right={renderClearButton}
-      style={[styles.field, style]}
+      style={styles.field}
       inputStyle={styles.input}
     />
   )

@@ -8,12 +8,12 @@ import { createStylesHook } from '#views/styles/theme.js'
 const MAX_LABEL_SCALE = 1.5
 
 /** variant 'framed' fills its row inside a border; 'compact' is as wide as its labels. value may match no option. */
-export function SegmentedControl ({ label, options, value, onChange, variant = 'framed', isDisabled, style }) {
+export function SegmentedControl ({ label, options, value, onChange, variant = 'framed' }) {
   const styles = useStyles()
   const isFramed = variant === 'framed'
 
   return (
-    <View role='radiogroup' aria-label={label} style={[styles.group, isFramed && styles.framedGroup, style]}>
+    <View role='radiogroup' aria-label={label} style={[styles.group, isFramed && styles.framedGroup]}>
       {options.map(option => {
         const isSelected = option.value === value
         return (
@@ -23,7 +23,7 @@ export function SegmentedControl ({ label, options, value, onChange, variant = '
             label={option.label}
             aria-checked={isSelected}
             feedback={isFramed && !isSelected ? 'highlight' : 'fade'}
-            isDisabled={isDisabled || option.isDisabled}
+            isDisabled={option.isDisabled}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isFramed && styles.framedSegment]}
           >

@@ -11,9 +11,9 @@ import { createStylesHook } from '#views/styles/theme.js'
 
 /**
  * Shown while it is mounted: the caller owns the timeout. It takes part in normal layout, so several can stack.
- * countdownMs draws a line that shrinks over that time, ending at expiresAtMs if that is given.
+ * A line shrinks over countdownMs and ends at expiresAtMs.
  */
-export function Snackbar ({ message, actionLabel, actionAccessibilityLabel, onAction, countdownMs, expiresAtMs, style }) {
+export function Snackbar ({ message, actionLabel, onAction, countdownMs, expiresAtMs }) {
   const styles = useStyles()
   const isMotionReduced = useReduceMotion()
   useAnnouncement(message)
@@ -24,17 +24,15 @@ export function Snackbar ({ message, actionLabel, actionAccessibilityLabel, onAc
       duration={Infinity}
       elevation={0}
       accessibilityLiveRegion='none'
-      wrapperStyle={[styles.wrapper, style]}
+      wrapperStyle={styles.wrapper}
       style={styles.surface}
       contentStyle={styles.content}
     >
       <View style={styles.row}>
         <Text variant='small' color='onInk' numberOfLines={4} style={styles.message}>{message}</Text>
-        {actionLabel && (
-          <Button variant='quiet' color='accentOnInk' label={actionLabel} accessibilityLabel={actionAccessibilityLabel} onPress={() => onAction()} />
-        )}
+        <Button variant='quiet' color='accentOnInk' label={actionLabel} onPress={() => onAction()} />
       </View>
-      {countdownMs > 0 && !isMotionReduced && <CountdownLine countdownMs={countdownMs} expiresAtMs={expiresAtMs} />}
+      {!isMotionReduced && <CountdownLine countdownMs={countdownMs} expiresAtMs={expiresAtMs} />}
     </PaperSnackbar>
   )
 }
@@ -44,7 +42,7 @@ function CountdownLine ({ countdownMs, expiresAtMs }) {
   const [scaleX] = useState(() => new Animated.Value(1))
 
   useEffect(() => {
-    const remainingMs = expiresAtMs ? Math.max(0, expiresAtMs - Date.now()) : countdownMs
+    const remainingMs = Math.max(0, expiresAtMs - Date.now())
     scaleX.setValue(Math.min(1, remainingMs / countdownMs))
     const animation = Animated.timing(scaleX, { toValue: 0, duration: remainingMs, easing: Easing.linear, useNativeDriver: true })
     animation.start()

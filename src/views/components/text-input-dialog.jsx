@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { TextInput, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 
@@ -15,16 +15,20 @@ export function TextInputDialog (props) {
   return <Portal><TextInputForm {...props} /></Portal>
 }
 
-function TextInputForm ({ title, message, label, placeholder, initialValue = '', validate, submitLabel = 'Save', cancelLabel = 'Cancel', onSubmit, onCancel, onDismiss = onCancel, children }) {
+function TextInputForm ({ title, label, initialValue = '', validate, onSubmit, onCancel, onDismiss = onCancel, children }) {
   const styles = useStyles()
   const { colors, isDark } = useTheme()
+  const inputRef = useRef(null)
   const [text, setText] = useState(initialValue)
   const [hasSubmitted, setHasSubmitted] = useState(false)
 
-  const validationMessage = validate?.(text)
+  const validationMessage = validate(text)
   // Clearing the field to type another value is not reported as an error until it is submitted.
   const errorMessage = text !== '' || hasSubmitted ? validationMessage : null
   useAnnouncement(errorMessage)
+
+  // iOS applies selectTextOnFocus for the focus command only, and not for autoFocus.
+  useEffect(() => { inputRef.current.focus() }, [])
 
   function submitText () {
     setHasSubmitted(true)
@@ -32,22 +36,21 @@ function TextInputForm ({ title, message, label, placeholder, initialValue = '',
   }
 
   const actions = [
-    onCancel && { label: cancelLabel, onPress: () => onCancel() },
-    { label: submitLabel, variant: 'accent', onPress: submitText }
+    onCancel && { label: 'Cancel', onPress: () => onCancel() },
+    { label: 'Save', variant: 'accent', onPress: submitText }
   ].filter(Boolean)
 
   return (
     <DialogPanel
       title={title}
-      message={message}
       actions={actions}
       onDismiss={onDismiss && (() => onDismiss(text))}
       isBackdropEnabled={text === initialValue}
     >
       <View style={styles.field}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
-          aria-invalid={Boolean(errorMessage)}
           autoFocus
           selectTextOnFocus
           autoCorrect={false}
@@ -55,8 +58,6 @@ function TextInputForm ({ title, message, label, placeholder, initialValue = '',
           submitBehavior='submit'
           disableFullscreenUI
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholder={placeholder}
-          placeholderTextColor={colors.textSecondary}
           selectionColor={colors.selection}
           cursorColor={colors.accentText}
           value={text}
@@ -79,6 +80,7 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: SPACING.md,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.textPrimary,
+    // The border already marks the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.textPrimary

@@ -2,7 +2,7 @@ import { TouchableRipple } from 'react-native-paper'
 
 import { MIN_TARGET_SIZE } from '#views/styles/layout.js'
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '#views/styles/motion.js'
-import { createStylesHook } from '#views/styles/theme.js'
+import { createStylesHook, useTheme } from '#views/styles/theme.js'
 
 /**
  * The base of every control: a role, a required accessible name (label), a minimum target size and a pressed state.
@@ -11,6 +11,7 @@ import { createStylesHook } from '#views/styles/theme.js'
  */
 export function Touchable ({ label, role = 'button', feedback = 'highlight', isDisabled = false, isDimmed = isDisabled, style, children, ...pressableProps }) {
   const styles = useStyles()
+  const { colors } = useTheme()
   if (!label) throw new TypeError(`label must be a non-empty string, received ${JSON.stringify(label)}`)
 
   return (
@@ -19,6 +20,7 @@ export function Touchable ({ label, role = 'button', feedback = 'highlight', isD
       role={role}
       aria-label={label}
       disabled={isDisabled}
+      rippleColor={colors.transparent}
       style={({ pressed }) => [styles.target, style, pressed && styles[feedback], isDimmed && styles.dimmed]}
     >
       <>{children}</>

@@ -32,7 +32,7 @@ export function NameDialog ({ recordingId }) {
   )
 }
 
-// The line keeps its height when the progress comes and goes, so that Save does not move under the thumb.
+// The line has the same height with and without the progress bar, so that Save does not move.
 function SavingStatus ({ recording }) {
   const joinProgress = useSelector(state => selectJoinProgress(state, recording.id))
   const statusText = joinProgress === null ? 'saved on this phone' : 'finishing'

@@ -1,7 +1,7 @@
 import { formatTimer, MS_PER_SECOND, splitDuration } from '#core/format-duration.js'
 import { formatCount } from '#views/formatting/quantities.js'
 
-const MS_PER_TENTH = 100
+export const MS_PER_TENTH = 100
 
 /** Returns the fraction that follows a timer: ".3". */
 export function formatTenths (durationMs) {

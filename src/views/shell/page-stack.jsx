@@ -19,18 +19,22 @@ export function PageStack () {
   const dispatch = useDispatch()
   const paths = useSelector(selectPagePaths)
   // The paths as they were before the running transition. Those that have closed stay mounted until it ends.
-  const [settledPaths, setSettledPaths] = useState(paths)
+  const [previousPaths, setPreviousPaths] = useState(paths)
   const currentPath = paths.at(-1)
-  const mountedPaths = [...new Set([...settledPaths, ...paths])]
+  const mountedPaths = [...new Set([...previousPaths, ...paths])]
 
-  useBackHandler(() => { dispatch(pageClosed(currentPath)) }, paths.length > 1)
+  // Always enabled, so that a dialog that opens later gets Back first.
+  useBackHandler(() => {
+    dispatch(pageClosed(currentPath))
+    return paths.length > 1
+  })
 
   useEffect(() => {
     Keyboard.dismiss()
   }, [currentPath])
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setSettledPaths(paths), TRANSITION_DURATION_MS)
+    const timeoutId = setTimeout(() => setPreviousPaths(paths), TRANSITION_DURATION_MS)
     return () => clearTimeout(timeoutId)
   }, [paths])
 
@@ -40,7 +44,7 @@ export function PageStack () {
         {mountedPaths.map((path, index) => (
           <SlidingPage
             key={path}
-            isNew={!settledPaths.includes(path)}
+            isNew={!previousPaths.includes(path)}
             // A page that is replaced stays in position while the new one covers it.
             isSlidingOut={index > mountedPaths.indexOf(currentPath)}
             isCurrent={path === currentPath}

@@ -1,4 +1,4 @@
-// The invisible AudioPlayer lives outside the pages and the lock, so that playback outlasts both.
+// The invisible AudioPlayer is mounted outside the pages and the lock, so that neither ends the playback.
 
 import { useEffect } from 'react'
 import { useDispatch, useSelector } from 'react-redux'

@@ -10,7 +10,7 @@ import { CurrentPageContext } from './current-page-context.js'
 
 const EDGE_WIDTH = 20
 const SWIPE_ACTIVATION_DISTANCE = 8
-// A swipe goes back when the page, coasting this long at its release velocity, would pass the middle.
+// A swipe goes back when its position, extrapolated this far at the release velocity, is past the middle.
 const SWIPE_PROJECTION_SECONDS = 0.25
 
 /** One page of the stack. onSwipeBack enables the edge swipe of iOS; Android has its own Back gesture. */

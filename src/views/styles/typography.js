@@ -1,5 +1,5 @@
 // Each weight is a family of its own. fontWeight is never set, because Android cannot map it to a font file.
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   regular: 'CommitMono-Regular',
   semiBold: 'CommitMono-SemiBold',
   display: 'DepartureMono-Regular'
@@ -25,6 +25,9 @@ export const TEXT_VARIANTS = {
   displayLarge: { fontFamily: display, fontSize: 33, lineHeight: 42 },
   displayTimer: { fontFamily: display, fontSize: 66, lineHeight: 84 }
 }
+
+// iOS offers sizes up to 357%. The layouts hold up to 200%.
+export const DEFAULT_MAX_FONT_SCALE = 2
 
 // Text that is already large scales less, so that it fits a 320-point screen at 200% text size.
 export const MAX_FONT_SCALES = {

@@ -1,14 +1,16 @@
-function roundToTenth (value) {
+const MIN_BAR_HEIGHT = 2
+
+function roundCoordinate (value) {
   return Math.round(value * 10) / 10
 }
 
 /** Returns one SVG path, to be filled, of vertically centred bars. heights are fractions of height, from 0 to 1. */
-export function createBarPath ({ heights, barWidth, barStep, height, startX = 0, minBarHeight = 2 }) {
+export function createBarPath ({ heights, barWidth, barStep, height, startX = 0 }) {
   let path = ''
   for (let index = 0; index < heights.length; index++) {
-    const barHeight = roundToTenth(Math.max(minBarHeight, heights[index] * height))
-    const x = roundToTenth(startX + index * barStep)
-    path += `M${x} ${roundToTenth((height - barHeight) / 2)}h${barWidth}v${barHeight}h${-barWidth}z`
+    const barHeight = roundCoordinate(Math.max(MIN_BAR_HEIGHT, heights[index] * height))
+    const x = roundCoordinate(startX + index * barStep)
+    path += `M${x} ${roundCoordinate((height - barHeight) / 2)}h${barWidth}v${barHeight}h${-barWidth}z`
   }
   return path
 }

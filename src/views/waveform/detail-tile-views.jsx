@@ -27,7 +27,7 @@ function TileFrame ({ startMs, layout: { positionValue, width, tileWidth }, chil
 }
 
 function RulerLabels ({ startMs, durationMs, tileWidth }) {
-  const labelWidth = formatTimer(durationMs).length * LABEL_CHARACTER_WIDTH + SPACING.md
+  const labelWidth = formatTimer(durationMs).length * LABEL_CHARACTER_WIDTH + SPACING.xl
   const intervalMs = 2 * labelWidth <= tileWidth ? TILE_DURATION_MS / 2 : TILE_DURATION_MS
 
   return listMarkTimesMs({ startMs, intervalMs, durationMs }).map(timeMs => (
@@ -45,11 +45,11 @@ function RulerLabels ({ startMs, durationMs, tileWidth }) {
 
 /** The dim bars of a tile, with its bookmarks above and its ruler below. */
 export const BaseTile = memo(function BaseTile ({ startMs, barPath, tickPath, bookmarks, durationMs, layout }) {
-  const { tileWidth, barHeight } = layout
+  const { tileWidth, barAreaHeight } = layout
   return (
     <TileFrame startMs={startMs} layout={layout}>
       <BookmarkLane bookmarks={bookmarks} startMs={startMs} durationMs={TILE_DURATION_MS} width={tileWidth} />
-      <FilledPath path={barPath} color='displayInactive' width={tileWidth} height={barHeight} />
+      <FilledPath path={barPath} color='displayInactive' width={tileWidth} height={barAreaHeight} />
       <View style={styles.ticks}>
         <FilledPath path={tickPath} color='displaySecondary' width={tileWidth} height={TICK_HEIGHT} />
       </View>
@@ -61,7 +61,7 @@ export const BaseTile = memo(function BaseTile ({ startMs, barPath, tickPath, bo
 export const HighlightTile = memo(function HighlightTile ({ startMs, barPath, layout }) {
   return (
     <TileFrame startMs={startMs} layout={layout}>
-      <FilledPath path={barPath} color='displayForeground' width={layout.tileWidth} height={layout.barHeight} />
+      <FilledPath path={barPath} color='displayForeground' width={layout.tileWidth} height={layout.barAreaHeight} />
     </TileFrame>
   )
 })

@@ -16,8 +16,6 @@ const OVERSCAN_MS = 1000
 const TILE_COUNT = (VISIBLE_DURATION_MS + 2 * OVERSCAN_MS) / TILE_DURATION_MS + 1
 const TARGET_BAR_STEP = 4
 const BAR_WIDTH = 2
-// A bar spans about 0.1 s, and the maxima of such spans of speech are nearly equal. This separates the syllables.
-const CONTRAST_EXPONENT = 1.8
 
 export function getFirstTileIndex (positionMs) {
   return Math.floor((positionMs - VISIBLE_DURATION_MS / 2 - OVERSCAN_MS) / TILE_DURATION_MS)
@@ -40,7 +38,6 @@ function createTileBarPath ({ framePeaks, sampleRateHz, fullHeightPeakLevel, sta
   const startFrameIndex = convertMsToFrames(startMs, sampleRateHz)
   const barCount = Math.min(fullBarCount, Math.ceil((framePeaks.length - startFrameIndex) / framesPerBar))
   const heights = computeFrameBarHeights({ framePeaks, startFrameIndex, framesPerBar, barCount, fullHeightPeakLevel })
-    .map(barHeight => barHeight ** CONTRAST_EXPONENT)
   return createBarPath({ heights, barWidth: BAR_WIDTH, barStep: tileWidth / fullBarCount, height })
 }
 

@@ -26,10 +26,10 @@ function DetailTiles ({ recording, framePeaks, timeline, width, height }) {
     positionValue: timeline.positionValue,
     width,
     tileWidth: width * TILE_DURATION_MS / VISIBLE_DURATION_MS,
-    barHeight: Math.max(0, height - MARKER_LANE_HEIGHT - RULER_HEIGHT)
+    barAreaHeight: Math.max(0, height - MARKER_LANE_HEIGHT - RULER_HEIGHT)
   }), [timeline, width, height])
   const getTiles = useMemo(
-    () => createTileCache({ framePeaks, sampleRateHz, durationMs, fullHeightPeakLevel, tileWidth: layout.tileWidth, height: layout.barHeight }),
+    () => createTileCache({ framePeaks, sampleRateHz, durationMs, fullHeightPeakLevel, tileWidth: layout.tileWidth, height: layout.barAreaHeight }),
     [framePeaks, sampleRateHz, durationMs, fullHeightPeakLevel, layout]
   )
   const [highlightStartX, highlightEndX] = useMemo(() => {

@@ -2,7 +2,9 @@
 
 import { convertPeakLevelToDbfs, MAX_PEAK_LEVEL } from '#audio/peaks.js'
 
-export const FLOOR_DBFS = -60
+const FLOOR_DBFS = -60
+// On a plain decibel scale, room noise has a third of the height and all syllables look alike.
+const CONTRAST_EXPONENT = 3.5
 
 /** Returns the largest peak level from startIndex up to endIndex. Frames outside framePeaks count as silent. */
 export function findMaxPeakLevel (framePeaks, startIndex, endIndex) {
@@ -24,7 +26,6 @@ export function computeFrameBarHeights ({ framePeaks, startFrameIndex, framesPer
   return Array.from({ length: barCount }, (_, barIndex) => {
     const startIndex = startFrameIndex + barIndex * framesPerBar
     const peakLevel = findMaxPeakLevel(framePeaks, startIndex, startIndex + framesPerBar)
-    // Squaring keeps room noise low, which a plain decibel scale would draw at a third of the height.
-    return peakLevel === 0 ? 0 : Math.min(1, convertPeakLevelToFraction(peakLevel + gainLevels)) ** 2
+    return peakLevel === 0 ? 0 : Math.min(1, convertPeakLevelToFraction(peakLevel + gainLevels)) ** CONTRAST_EXPONENT
   })
 }

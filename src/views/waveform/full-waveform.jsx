@@ -22,14 +22,14 @@ const BAR_MARGIN = SPACING.xs / 2
 
 function FullWaveformDrawing ({ recording, framePeaks, timeline, width, height }) {
   const { durationMs, waveformPeaks, bookmarks } = recording
-  const barHeight = Math.max(0, height - MARKER_LANE_HEIGHT - 2 * BAR_MARGIN)
+  const barAreaHeight = Math.max(0, height - MARKER_LANE_HEIGHT - 2 * BAR_MARGIN)
 
   const path = useMemo(() => {
     // The row gets its waveformPeaks only when the join has read all of the audio.
     const heights = decodeWaveformPeaks(waveformPeaks || computeWaveformPeaks(framePeaks ?? ''))
     const barCount = Math.max(1, Math.round(width / TARGET_BAR_STEP))
-    return createBarPath({ heights: resampleHeights(heights, barCount), barWidth: BAR_WIDTH, barStep: width / barCount, height: barHeight })
-  }, [waveformPeaks, framePeaks, width, barHeight])
+    return createBarPath({ heights: resampleHeights(heights, barCount), barWidth: BAR_WIDTH, barStep: width / barCount, height: barAreaHeight })
+  }, [waveformPeaks, framePeaks, width, barAreaHeight])
   const [positionX, highlightStartX, highlightEndX] = useMemo(() => (
     [timeline.positionValue, timeline.highlightStartValue, timeline.highlightEndValue]
       .map(timeValue => interpolateX(timeValue, { durationMs, width }))
@@ -39,9 +39,9 @@ function FullWaveformDrawing ({ recording, framePeaks, timeline, width, height }
     <View aria-hidden style={styles.drawing}>
       <BookmarkLane bookmarks={bookmarks} durationMs={durationMs} width={width} />
       <View style={styles.bars}>
-        <FilledPath path={path} color='displayInactive' width={width} height={barHeight} />
+        <FilledPath path={path} color='displayInactive' width={width} height={barAreaHeight} />
         <RangeClip startX={highlightStartX} endX={highlightEndX} width={width}>
-          <FilledPath path={path} color='displayForeground' width={width} height={barHeight} />
+          <FilledPath path={path} color='displayForeground' width={width} height={barAreaHeight} />
         </RangeClip>
       </View>
       <Playhead x={positionX} style={styles.playhead} />

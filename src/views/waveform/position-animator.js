@@ -9,7 +9,7 @@ const MAX_DRIFT_MS = 250
 // A larger step, or one backwards, is a seek.
 const MAX_TICK_STEP_MS = 800
 
-/** Returns updatePosition(positionMs, rate), which makes positionValue follow. rate is 0 for a position at rest. */
+/** Returns updatePosition(positionMs, rate), which makes positionValue follow. rate is 0 for a static position. */
 export function createPositionAnimator (positionValue) {
   let lastPositionMs = null
   let animation = null
@@ -20,13 +20,13 @@ export function createPositionAnimator (positionValue) {
   }
 
   // After the end callback of an interrupted animation, React Native overwrites the value with the last animated one.
-  function restoreValueAtRest () {
+  function restoreIdleValue () {
     if (!animation) positionValue.setValue(lastPositionMs)
   }
 
-  function animateValue (toValue, duration) {
-    Animated.timing(positionValue, { toValue, duration, easing: Easing.linear, isInteraction: false, useNativeDriver: true })
-      .start(() => queueMicrotask(restoreValueAtRest))
+  function animateValue (toValue, durationMs) {
+    Animated.timing(positionValue, { toValue, duration: durationMs, easing: Easing.linear, isInteraction: false, useNativeDriver: true })
+      .start(() => queueMicrotask(restoreIdleValue))
   }
 
   return function updatePosition (positionMs, rate) {

@@ -1,7 +1,7 @@
 import { I18nManager } from 'react-native'
 
 /** Time runs left to right, also on a phone that is set to a right-to-left language. */
-export const TIME_AXIS_STYLE = I18nManager.isRTL ? { direction: 'ltr' } : null
+export const TIME_AXIS_STYLE = I18nManager.getConstants().isRTL ? { direction: 'ltr' } : null
 
 const DRAG_THRESHOLD = 4
 const SCROLL_THRESHOLD = 12

@@ -1,29 +1,18 @@
-import { useEffect, useMemo } from 'react'
+import { useMemo } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
-import { useDispatch, useStore } from 'react-redux'
+import { useDispatch } from 'react-redux'
 
 import { MS_PER_SECOND } from '#core/format-duration.js'
 import { seekRequested } from '#core/player/slice.js'
 import { useReduceMotion } from '#views/hooks/use-reduce-motion.js'
-import { useIsCurrentPage } from '#views/shell/current-page-context.js'
 
 import { VISIBLE_DURATION_MS } from './detail-tile.js'
-import { createScrubController } from './scrub-controller.js'
 import { restrictToTimeAxis } from './time-axis.js'
 
 // In points per second. A slower release stays exactly where the finger lifted.
 const MIN_FLING_VELOCITY = 200
-// A finger that rests before it lifts can still report the velocity of its last movement.
+// A touch that is stationary before its release can still report the velocity of its last movement.
 const MAX_FLING_DELAY_MS = 100
-
-/** One controller serves both waveforms, so that a touch on either stops the momentum. */
-export function useScrubController (durationMs) {
-  const store = useStore()
-  const isCurrentPage = useIsCurrentPage()
-  const scrubController = useMemo(() => createScrubController({ store, durationMs }), [store, durationMs])
-  useEffect(() => isCurrentPage ? scrubController.cancelScrub : undefined, [scrubController, isCurrentPage])
-  return scrubController
-}
 
 /** A tap or a drag goes to the position under the finger: (x / width) × durationMs. */
 export function useFullWaveformGesture ({ scrubController, durationMs, width }) {

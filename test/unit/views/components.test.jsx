@@ -61,7 +61,7 @@ test('the clear button empties the search field', async () => {
 })
 
 test('a snackbar stays until its caller unmounts it', async () => {
-  await renderThemed(<Snackbar message='Deleted' actionLabel='Undo' onAction={jest.fn()} countdownMs={5000} />)
+  await renderThemed(<Snackbar message='Deleted' actionLabel='Undo' onAction={jest.fn()} countdownMs={5000} expiresAtMs={Date.now() + 5000} />)
 
   await act(() => jest.advanceTimersByTimeAsync(20_000))
 

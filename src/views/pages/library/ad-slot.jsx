@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react'
 import { Animated, StyleSheet, View } from 'react-native'
 
+import { useHasDelayElapsed } from '#views/hooks/use-has-delay-elapsed.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { useTransitionValue } from '#views/hooks/use-transition-value.js'
 import { useIsCurrentPage } from '#views/shell/current-page-context.js'
@@ -30,12 +30,7 @@ export function AdSlot () {
 function AdBanner ({ width }) {
   const { adSlot } = useServices()
   const opacity = useTransitionValue(1, { initialValue: 0, durationMs: TRANSITION_DURATION_MS })
-  const [isTouchable, setIsTouchable] = useState(false)
-
-  useEffect(() => {
-    const timerId = setTimeout(() => setIsTouchable(true), AD_TOUCH_DELAY_MS)
-    return () => clearTimeout(timerId)
-  }, [])
+  const isTouchable = useHasDelayElapsed(AD_TOUCH_DELAY_MS)
 
   return (
     <Animated.View style={[styles.banner, { width, opacity }, !isTouchable && styles.untouchable]}>

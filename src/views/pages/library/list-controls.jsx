@@ -8,18 +8,13 @@ import { SegmentedControl } from '#views/components/segmented-control.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatLongDuration, formatSpokenDuration } from '#views/formatting/durations.js'
 import { formatCount, formatNumber } from '#views/formatting/quantities.js'
+import { SORT_OPTIONS } from '#views/pages/settings/setting-options.js'
 import { BORDER_WIDTH, PAGE_MARGIN, SPACING } from '#views/styles/layout.js'
 import { createStylesHook } from '#views/styles/theme.js'
 
 // With less space beside the sort control, the total moves under it. At the default text size.
 const MIN_TOTAL_WIDTH = 88
 const NO_BREAK_SPACE = '\u00a0'
-
-const SORT_OPTIONS = [
-  { value: 'newest', label: 'Newest' },
-  { value: 'name', label: 'Name' },
-  { value: 'longest', label: 'Longest' }
-]
 
 export function ListControls () {
   const styles = useStyles()

@@ -76,7 +76,7 @@ function PositionLine ({ durationMs }) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', minHeight: 60 },
   summary: { flex: 1, justifyContent: 'center' },
-  // The button lies under the texts, so that the running time is no part of its name.
+  // The texts are siblings of the button, so that the running time is no part of its name.
   texts: { alignItems: 'flex-start', paddingStart: SPACING.md, paddingVertical: SPACING.sm, pointerEvents: 'none' },
   name: { maxWidth: '100%' },
   toggle: { width: 56 },

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { formatTimer } from '#core/format-duration.js'
 import { selectElapsedMs } from '#core/recorder/meter-slice.js'
-import { recordingPageRequested, selectRecorderPhase } from '#core/recorder/slice.js'
+import { recordingPageRequested, selectIsRecordingPaused } from '#core/recorder/slice.js'
 import { DisplayPanel } from '#views/components/display-panel.jsx'
 import { DisplayStatus } from '#views/components/display-status.jsx'
 import { DisplayText } from '#views/components/display-text.jsx'
@@ -15,9 +15,9 @@ import { SPACING } from '#views/styles/layout.js'
 /** Replaces the Record button during a recording, and leads back to the Recording page. */
 export function RecordingBar () {
   const dispatch = useDispatch()
-  const isPaused = useSelector(state => selectRecorderPhase(state) === 'paused')
+  const isPaused = useSelector(selectIsRecordingPaused)
 
-  // The button lies under the texts, so that the running time is no part of its name.
+  // The texts are siblings of the button, so that the running time is no part of its name.
   return (
     <DisplayPanel>
       <Touchable

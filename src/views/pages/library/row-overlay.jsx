@@ -35,7 +35,6 @@ export function RowOverlay ({ kind, recordingId, onOverlayChange }) {
         title='Damaged recording'
         message={`“${row.name}” has no audio that can be read, so it can’t be played or shared.`}
         confirmLabel='Delete'
-        isDestructive
         onConfirm={deleteRecording}
         onCancel={closeOverlay}
       />

@@ -5,7 +5,7 @@ import { deleteRequested } from '#core/deletion/slice.js'
 import { selectSelectedCount, selectSelectedIds } from '#core/list/slice.js'
 import { shareRequested } from '#core/share/slice.js'
 import { Button } from '#views/components/button.jsx'
-import { SPACING } from '#views/styles/layout.js'
+import { LARGE_BUTTON_HEIGHT, SPACING } from '#views/styles/layout.js'
 
 import { useAnimatedDispatch } from './use-animated-dispatch.js'
 
@@ -26,5 +26,5 @@ export function SelectionActions () {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: SPACING.sm },
   // As tall as the Record button that these replace, so that the list does not move.
-  button: { flex: 1, minHeight: 64, paddingHorizontal: SPACING.xs }
+  button: { flex: 1, minHeight: LARGE_BUTTON_HEIGHT, paddingHorizontal: SPACING.xs }
 })

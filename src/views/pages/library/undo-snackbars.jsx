@@ -10,7 +10,7 @@ import { PAGE_MARGIN, SPACING } from '#views/styles/layout.js'
 import { useAnimatedDispatch } from './use-animated-dispatch.js'
 
 // At the default text size.
-const MAX_NAME_LENGTH = 22
+const MAX_DISPLAYED_NAME_LENGTH = 22
 
 function truncateName (name, maxLength) {
   const codePoints = Array.from(name)
@@ -35,7 +35,7 @@ export function UndoSnackbars () {
 function UndoSnackbar ({ deletionId, recordingIds, expiresAtMs }) {
   const dispatchAnimated = useAnimatedDispatch()
   const name = useSelector(state => selectRecording(state, recordingIds[0])?.name ?? '')
-  const maxNameLength = Math.floor(MAX_NAME_LENGTH / useWindowDimensions().fontScale)
+  const maxNameLength = Math.floor(MAX_DISPLAYED_NAME_LENGTH / useWindowDimensions().fontScale)
   const subject = recordingIds.length === 1 ? `“${truncateName(name, maxNameLength)}”` : formatCount(recordingIds.length, 'recording')
 
   return (

@@ -6,7 +6,7 @@ import { TRANSITION_DURATION_MS } from '#views/styles/motion.js'
 
 const ROW_ANIMATION = { duration: TRANSITION_DURATION_MS, update: { type: 'easeInEaseOut' } }
 
-/** Returns a dispatch for actions that add or remove rows. The other rows slide to their new positions. */
+/** Returns a dispatch for actions that add or remove rows. On iOS, the other rows slide to their new positions. */
 export function useAnimatedDispatch () {
   const dispatch = useDispatch()
   const isMotionReduced = useReduceMotion()

@@ -9,7 +9,7 @@ const MIN_STACKED_LANDSCAPE_HEIGHT = 500
 
 /**
  * isShort: pinned search and sort controls would leave too few rows. hasSideColumn: the header and the footer
- * stand beside the list. keyboardHeight: what the keyboard covers of the safe area, since the window does not resize.
+ * form a column beside the list. keyboardHeight: what the keyboard covers of the safe area, since the window does not resize.
  */
 export function useLibraryLayout () {
   const { width, height, fontScale } = useWindowDimensions()

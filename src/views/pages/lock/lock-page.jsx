@@ -2,7 +2,7 @@ import { useEffect } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { biometricPromptRequested, lockScreenShown, selectLock, unlockPinSubmitted } from '#core/lock/slice.js'
-import { selectRecorderPhase } from '#core/recorder/slice.js'
+import { selectIsRecordingPaused } from '#core/recorder/slice.js'
 import { selectBiometryType } from '#core/settings/device-slice.js'
 import { selectSettings } from '#core/settings/slice.js'
 import { Button } from '#views/components/button.jsx'
@@ -17,7 +17,7 @@ export function LockPage ({ onRecordingPress }) {
   const dispatch = useDispatch()
   const isBiometricEnabled = useSelector(state => selectSettings(state).biometricEnabled)
   const isPrompting = useSelector(state => selectLock(state).isPrompting)
-  const isPaused = useSelector(selectRecorderPhase) === 'paused'
+  const isPaused = useSelector(selectIsRecordingPaused)
   const biometry = BIOMETRY_BY_TYPE[useSelector(selectBiometryType)]
 
   useEffect(() => {

@@ -44,7 +44,7 @@ const DigitKey = memo(function DigitKey ({ digit, isDisabled, isBusy, onDigit })
 const useStyles = createStylesHook(colors => ({
   keypad: { flexGrow: 1, flexBasis: MIN_KEYPAD_HEIGHT, maxHeight: MAX_KEYPAD_HEIGHT, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   // Digits run left to right in every language.
-  row: { flex: 1, flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row', gap: SPACING.sm },
+  row: { flex: 1, flexDirection: I18nManager.getConstants().isRTL ? 'row-reverse' : 'row', gap: SPACING.sm },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderWidth: BORDER_WIDTH, borderColor: colors.transparent },
   digitKey: { borderColor: colors.border, backgroundColor: colors.surfaceOverlay },
   submitKey: { backgroundColor: colors.accentFill }

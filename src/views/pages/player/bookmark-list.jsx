@@ -33,13 +33,13 @@ function EmptyMessage () {
 /** A virtualized list. header is optional content that scrolls with it. */
 export function BookmarkList ({ recording: { id, bookmarks }, header }) {
   const [menuBookmark, setMenuBookmark] = useState(null)
-  const timeLength = formatDuration(bookmarks.at(-1)?.positionMs ?? 0).length
+  const timeCharacterCount = formatDuration(bookmarks.at(-1)?.positionMs ?? 0).length
 
   return (
     <>
       <FlatList
         data={bookmarks}
-        renderItem={({ item }) => <BookmarkRow bookmark={item} timeLength={timeLength} onMenuPress={setMenuBookmark} />}
+        renderItem={({ item }) => <BookmarkRow bookmark={item} timeCharacterCount={timeCharacterCount} onMenuPress={setMenuBookmark} />}
         windowSize={WINDOW_SIZE}
         alwaysBounceVertical={false}
         contentContainerStyle={!header && styles.content}

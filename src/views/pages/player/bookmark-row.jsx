@@ -12,15 +12,15 @@ import { SPACING } from '#views/styles/layout.js'
 
 const NO_BREAK_SPACE = '\u00A0'
 
-/** timeLength is the character count of the longest time in the list; padding to it aligns the labels. */
-export const BookmarkRow = memo(function BookmarkRow ({ bookmark, timeLength, onMenuPress }) {
+/** timeCharacterCount is that of the longest time in the list; padding to it aligns the labels. */
+export const BookmarkRow = memo(function BookmarkRow ({ bookmark, timeCharacterCount, onMenuPress }) {
   const dispatch = useDispatch()
   const { label, positionMs } = bookmark
 
   return (
     <View style={styles.row}>
       <Touchable label={`${label}, ${formatSpokenDuration(positionMs)}`} onPress={() => dispatch(seekRequested(positionMs))} style={styles.target}>
-        <Text color='textSecondary'>{formatDuration(positionMs).padStart(timeLength, NO_BREAK_SPACE)}</Text>
+        <Text color='textSecondary'>{formatDuration(positionMs).padStart(timeCharacterCount, NO_BREAK_SPACE)}</Text>
         <Text numberOfLines={2} style={styles.label}>{label}</Text>
       </Touchable>
       <IconButton icon='dots-horizontal' iconSize={20} color='textSecondary' label={`Options for ${label}`} onPress={() => onMenuPress(bookmark)} />

@@ -11,7 +11,7 @@ export function PanelColumns ({ sidePanel, children }) {
   return (
     <View style={styles.columns}>
       {sidePanel && <View style={styles.panelColumn}>{sidePanel}</View>}
-      <View style={styles.controlColumn}>{children}</View>
+      <View style={sidePanel ? styles.controlColumn : styles.singleColumn}>{children}</View>
     </View>
   )
 }
@@ -19,5 +19,7 @@ export function PanelColumns ({ sidePanel, children }) {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   panelColumn: { flex: 1, maxHeight: MAX_PANEL_HEIGHT, marginStart: PAGE_MARGIN, marginBottom: SPACING.md },
-  controlColumn: { flex: 1, minWidth: MIN_CONTROL_COLUMN_WIDTH }
+  // With flex in place of a width, Yoga would add minWidth to this column's share.
+  controlColumn: { width: '50%', minWidth: MIN_CONTROL_COLUMN_WIDTH },
+  singleColumn: { flex: 1 }
 })

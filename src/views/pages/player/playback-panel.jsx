@@ -13,7 +13,7 @@ import { DetailWaveform } from '#views/waveform/detail-waveform.jsx'
 import { FullWaveform } from '#views/waveform/full-waveform.jsx'
 import { PositionDriver } from '#views/waveform/position-driver.js'
 import { TIME_AXIS_STYLE } from '#views/waveform/time-axis.js'
-import { useScrubController } from '#views/waveform/use-scrub-gestures.js'
+import { useScrubController } from '#views/waveform/use-scrub-controller.js'
 
 import { PositionTimer } from './position-timer.jsx'
 import { SavingProgress } from './saving-progress.jsx'

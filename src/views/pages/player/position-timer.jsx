@@ -10,19 +10,19 @@ import { MAX_FONT_SCALES } from '#views/styles/typography.js'
 const LARGE_CHARACTER_WIDTH = 21
 const MIN_STATUS_WIDTH = 104
 
-/** Shows tenths of a second during a scrub, or always with hasTenths. It is smaller where it would crowd the status. */
+/** Shows tenths of a second during a scrub, or always with hasTenths. It is smaller when the row is too narrow for it and the status. */
 export function PositionTimer ({ hasTenths = false, durationMs, rowWidth }) {
   const { fontScale } = useWindowDimensions()
   const statusWidth = MIN_STATUS_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.displayLabel)
   const requiredWidth = formatTimerWithTenths(durationMs).length * LARGE_CHARACTER_WIDTH + statusWidth
   const variant = rowWidth > 0 && rowWidth < requiredWidth ? 'displayHeadline' : 'displayLarge'
-  const time = useVisibleSelector(state => formatTimer(selectPositionMs(state)))
-  const tenths = useVisibleSelector(state => hasTenths || selectIsScrubbing(state) ? formatTenths(selectPositionMs(state)) : null)
+  const timeText = useVisibleSelector(state => formatTimer(selectPositionMs(state)))
+  const tenthsText = useVisibleSelector(state => hasTenths || selectIsScrubbing(state) ? formatTenths(selectPositionMs(state)) : null)
 
   return (
     <View accessible role='timer' style={styles.timer}>
-      <DisplayText variant={variant} allowFontScaling={false}>{time}</DisplayText>
-      {tenths && <DisplayText variant='displayHeadline' color='displaySecondary' allowFontScaling={false}>{tenths}</DisplayText>}
+      <DisplayText variant={variant} allowFontScaling={false}>{timeText}</DisplayText>
+      {tenthsText && <DisplayText variant='displayHeadline' color='displaySecondary' allowFontScaling={false}>{tenthsText}</DisplayText>}
     </View>
   )
 }

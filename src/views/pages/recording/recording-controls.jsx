@@ -3,14 +3,14 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import {
   recordingBookmarkRequested, recordingPauseRequested, recordingResumeRequested, recordingStopRequested,
-  selectIsRecordingActive, selectRecorderPhase
+  selectIsRecordingActive, selectIsRecordingPaused
 } from '#core/recorder/slice.js'
 import { CaptionedButton } from '#views/components/captioned-button.jsx'
 import { SPACING } from '#views/styles/layout.js'
 
 export function RecordingControls ({ isCompact }) {
   const dispatch = useDispatch()
-  const isPaused = useSelector(selectRecorderPhase) === 'paused'
+  const isPaused = useSelector(selectIsRecordingPaused)
   const isActive = useSelector(selectIsRecordingActive)
   const sharedProps = { diameter: isCompact ? 68 : 88, isDisabled: !isActive, style: styles.control }
 

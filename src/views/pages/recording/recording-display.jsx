@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -8,10 +9,11 @@ import { selectRecorder, selectRecorderPhase } from '#core/recorder/slice.js'
 import { DisplayPanel } from '#views/components/display-panel.jsx'
 import { DisplayStatus } from '#views/components/display-status.jsx'
 import { DisplayText } from '#views/components/display-text.jsx'
-import { formatSpokenDuration, formatTenths } from '#views/formatting/durations.js'
+import { formatSpokenDuration, formatTenths, MS_PER_TENTH } from '#views/formatting/durations.js'
 import { formatChannels, formatSampleRate } from '#views/formatting/quantities.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
+import { QUALITY_OPTIONS } from '#views/pages/settings/setting-options.js'
 import { SPACING } from '#views/styles/layout.js'
 import { TEXT_VARIANTS } from '#views/styles/typography.js'
 import { TIME_AXIS_STYLE } from '#views/waveform/time-axis.js'
@@ -20,7 +22,6 @@ import { LevelMeter } from './level-meter.jsx'
 import { RollingWaveform } from './rolling-waveform.jsx'
 
 const PHASE_LABELS = { starting: 'Starting', recording: 'Recording', paused: 'Paused', finalizing: 'Stopped', idle: 'Stopped' }
-const QUALITY_LABELS = { standard: 'Standard', high: 'High', max: 'Max', custom: 'Custom' }
 const TIMER_GLYPH_WIDTH = 42
 const MIN_WIDTH_FOR_CHANNELS = 320
 const NO_BOOKMARKS = []
@@ -28,7 +29,8 @@ const NO_BOOKMARKS = []
 const selectBookmarks = state => selectRecording(state, selectRecorder(state).recordingId)?.bookmarks ?? NO_BOOKMARKS
 
 function formatQuality ({ qualityName, sampleRateHz, channels }, panelWidth) {
-  const shortLabel = `${QUALITY_LABELS[qualityName]} · ${formatSampleRate(sampleRateHz)}`
+  const qualityLabel = QUALITY_OPTIONS.find(({ value }) => value === qualityName)?.label ?? 'Custom'
+  const shortLabel = `${qualityLabel} · ${formatSampleRate(sampleRateHz)}`
   return panelWidth > 0 && panelWidth < MIN_WIDTH_FOR_CHANNELS ? shortLabel : `${shortLabel} ${formatChannels(channels)}`
 }
 
@@ -38,9 +40,10 @@ export function RecordingDisplay ({ isCompact }) {
   const bookmarks = useSelector(selectBookmarks)
   const { width, onLayout } = useLayoutSize()
   const isLive = phase === 'recording'
-  // The screen reader would be recorded, so the start of a recording is not announced.
+  const [initialBookmarkCount] = useState(bookmarks.length)
+  // The screen reader would be recorded, so a resume is not announced.
   useAnnouncement(phase === 'paused' ? PHASE_LABELS.paused : null)
-  useAnnouncement(bookmarks.length > 0 ? `${bookmarks.at(-1).label} added` : null)
+  useAnnouncement(bookmarks.length > initialBookmarkCount ? `${bookmarks.at(-1).label} added` : null)
 
   return (
     <DisplayPanel onLayout={onLayout} style={styles.panel}>
@@ -58,14 +61,14 @@ export function RecordingDisplay ({ isCompact }) {
 }
 
 function ElapsedTime ({ panelWidth }) {
-  const elapsedMs = useSelector(state => Math.floor(selectElapsedMs(state) / 100) * 100)
+  const elapsedMs = useSelector(state => Math.floor(selectElapsedMs(state) / MS_PER_TENTH) * MS_PER_TENTH)
   const timerText = formatTimer(elapsedMs)
-  const hasRoom = glyphCount => panelWidth === 0 || glyphCount * TIMER_GLYPH_WIDTH + SPACING.lg <= panelWidth
+  const canFitGlyphs = glyphCount => panelWidth === 0 || glyphCount * TIMER_GLYPH_WIDTH + SPACING.lg <= panelWidth
 
   return (
     <View accessible role='timer' aria-label={formatSpokenDuration(elapsedMs)} style={styles.timer}>
-      <DisplayText variant={hasRoom(timerText.length) ? 'displayTimer' : 'displayLarge'} hasGlow>{timerText}</DisplayText>
-      {hasRoom(timerText.length + 1) && (
+      <DisplayText variant={canFitGlyphs(timerText.length) ? 'displayTimer' : 'displayLarge'} hasGlow>{timerText}</DisplayText>
+      {canFitGlyphs(timerText.length + 1) && (
         <DisplayText variant='displayLarge' color='displaySecondary' maxFontSizeMultiplier={1}>{formatTenths(elapsedMs)}</DisplayText>
       )}
     </View>

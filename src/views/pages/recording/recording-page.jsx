@@ -48,7 +48,6 @@ export function RecordingPage ({ onUnlockPress }) {
           title='Discard recording?'
           message='The audio will be deleted. This can’t be undone.'
           confirmLabel='Discard'
-          isDestructive
           onConfirm={discardRecording}
           onCancel={() => setIsConfirmingDiscard(false)}
         />

@@ -12,6 +12,7 @@ import { formatTimerWithTenths } from '#views/formatting/durations.js'
 import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/layout.js'
 import { createStylesHook } from '#views/styles/theme.js'
+import { DEFAULT_MAX_FONT_SCALE } from '#views/styles/typography.js'
 import { TIME_AXIS_STYLE } from '#views/waveform/time-axis.js'
 
 import { useRepeatingPress } from './use-repeating-press.js'
@@ -31,15 +32,15 @@ function StepButton ({ edge, stepMs, ...buttonProps }) {
 function EdgeControl ({ edge, name, stepperWidth, actionWidth }) {
   const styles = useStyles()
   const dispatch = useDispatch()
-  const time = useVisibleSelector(state => formatTimerWithTenths(selectTrim(state).range[edge]))
+  const timeText = useVisibleSelector(state => formatTimerWithTenths(selectTrim(state).range[edge]))
   const canMoveToPlayhead = useVisibleSelector(state => selectCanMoveEdgeToPlayhead(state, edge))
 
   return (
     <FramedSection legend={name} hasDividers={false} style={[styles.control, { flexBasis: stepperWidth + 2 * BORDER_WIDTH }]} contentStyle={styles.content}>
       <View style={[styles.cell, styles.stepper, { flexBasis: stepperWidth }]}>
-        <StepButton edge={edge} stepMs={-FINE_STEP_MS} icon='minus' label={`${name} 0.1 seconds earlier`} />
-        <Text variant='smallStrong' aria-live='polite' style={styles.time}>{time}</Text>
-        <StepButton edge={edge} stepMs={FINE_STEP_MS} icon='plus' label={`${name} 0.1 seconds later`} />
+        <StepButton edge={edge} stepMs={-FINE_STEP_MS} icon='minus' label={`${name} 0.1 seconds earlier`} accessibilityValue={{ text: timeText }} />
+        <View style={styles.time}><Text variant='smallStrong'>{timeText}</Text></View>
+        <StepButton edge={edge} stepMs={FINE_STEP_MS} icon='plus' label={`${name} 0.1 seconds later`} accessibilityValue={{ text: timeText }} />
       </View>
       <View style={[styles.cell, { flexBasis: actionWidth }]}>
         <Button variant='quiet' label={`${name} here`} isDisabled={!canMoveToPlayhead} onPress={() => dispatch(trimEdgeAtPlayheadRequested(edge))} />
@@ -51,7 +52,7 @@ function EdgeControl ({ edge, name, stepperWidth, actionWidth }) {
 /** The two controls share a row when the longest time of the recording fits in both, and are stacked otherwise. */
 export function EdgeControls ({ durationMs }) {
   const styles = useStyles()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = Math.min(useWindowDimensions().fontScale, DEFAULT_MAX_FONT_SCALE)
   const timeWidth = formatTimerWithTenths(durationMs).length * TIME_CHARACTER_WIDTH * fontScale
   const widthProps = { stepperWidth: timeWidth + 2 * (MIN_TARGET_SIZE - TIME_OVERLAP), actionWidth: MIN_ACTION_WIDTH * fontScale }
 

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -8,19 +7,13 @@ import { selectTrim, trimCancelRequested, trimSaveRequested } from '#core/trim/s
 import { Button } from '#views/components/button.jsx'
 import { Text } from '#views/components/text.jsx'
 import { ProgressDialog } from '#views/dialogs/progress-dialog.jsx'
+import { useHasDelayElapsed } from '#views/hooks/use-has-delay-elapsed.js'
 import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
 import { SPACING } from '#views/styles/layout.js'
 
 /** Most trims finish before the delay, and a dialog would only flash. */
 function DelayedProgressDialog (dialogProps) {
-  const [isDue, setIsDue] = useState(false)
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsDue(true), PROGRESS_DELAY_MS)
-    return () => clearTimeout(timeoutId)
-  }, [])
-
-  return isDue && <ProgressDialog {...dialogProps} />
+  return useHasDelayElapsed(PROGRESS_DELAY_MS) && <ProgressDialog {...dialogProps} />
 }
 
 export function TrimSaveAction () {
