@@ -27,7 +27,7 @@ function isFullSwipe (distance, velocity) {
 export function SwipeToDelete ({ isEnabled, isSwiping, onSwipingChange, onDelete, children }) {
   const styles = useStyles()
   const isMotionReduced = useReduceMotion()
-  const [translateX] = useState(() => new Animated.Value(0, { useNativeDriver: true }))
+  const [translateX] = useState(() => new Animated.Value(0))
   const directionX = I18nManager.getConstants().isRTL ? 1 : -1
 
   function slideTo (distance, onComplete) {
