@@ -1,7 +1,7 @@
-import { createEventEmitter } from '#dev/fakes/event-emitter.js'
+import { createListenerSet } from '#platform/listener-set.js'
 
 export function createFakeAppState () {
-  const { subscribe, emitEvent } = createEventEmitter()
+  const { subscribe, emitEvent } = createListenerSet()
   let isInForeground = true
 
   function setInForeground (nextIsInForeground) {

@@ -1,7 +1,7 @@
-import { createEventEmitter } from '#dev/fakes/event-emitter.js'
+import { createListenerSet } from '#platform/listener-set.js'
 
 export function createFakeAudioSession () {
-  const { subscribe, emitEvent } = createEventEmitter()
+  const { subscribe, emitEvent } = createListenerSet()
   return {
     subscribe,
     /** `reason` is `call`, `otherMedia` or `outputLost`. */

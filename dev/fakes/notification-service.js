@@ -1,4 +1,4 @@
-import { createEventEmitter } from '#dev/fakes/event-emitter.js'
+import { createListenerSet } from '#platform/listener-set.js'
 
 const ACTIONS_BY_STATE = {
   starting: [],
@@ -8,7 +8,7 @@ const ACTIONS_BY_STATE = {
 }
 
 export function createFakeNotificationService () {
-  const { subscribe, emitEvent } = createEventEmitter()
+  const { subscribe, emitEvent } = createListenerSet()
   const history = []
   const messages = []
   const getCurrentNotification = () => history.at(-1) ?? null

@@ -1,7 +1,7 @@
 // The native recorder's state machine in JavaScript, shared by the fake recorder and the browser recorder.
 // Commands and frames go through one queue, so they take effect in call order.
 import { convertFramesToMs, convertMsToFrames, SAMPLES_PER_FRAME } from '#audio/frame-time.js'
-import { createEventEmitter } from '#dev/fakes/event-emitter.js'
+import { createListenerSet } from '#platform/listener-set.js'
 import { createSegmentWriter } from '#dev/fakes/segment-writer.js'
 
 const MIN_AVAILABLE_BYTES = 20_000_000
@@ -17,7 +17,7 @@ export function createRecorderError (code) {
  * it and is harmless when nothing is open. The source delivers its frames to `writeFrames`.
  */
 export function createSegmentRecorder ({ fileSystem, input, isInForeground }) {
-  const { subscribe, emitEvent } = createEventEmitter()
+  const { subscribe, emitEvent } = createListenerSet()
   let status = { recorderState: 'idle', transitionReason: 'userRequested', durationMs: 0, outputDirectory: null }
   let session = null
   let isCallActive = false
