@@ -40,7 +40,7 @@ input:focus, textarea:focus {
     --inset-bottom: 34px;
   }
 
-  @media (height < 500px) and (orientation: landscape) {
+  @media (height < 500px) and (width >= 700px) {
     --inset-top: 0px;
     --inset-side: 47px;
     --inset-bottom: 21px;

@@ -8,7 +8,7 @@ import { resolveDataPath } from './paths.js'
 import { createSerialQueue } from './serial-queue.js'
 import { StorageError } from './storage-error.js'
 
-export const SCHEMA_VERSION = 1
+const SCHEMA_VERSION = 1
 
 export function listCopyNames (fileName) {
   return [fileName, `${fileName}.backup`]
@@ -49,8 +49,10 @@ export function createDocumentSaver ({ fileSystem, fileName, serializeContent })
   let savedContent = null
 
   async function writeNewestContent () {
+    if (newestContent === savedContent) return
+    // Encoding a large library blocks the thread. A native call first lets the change reach the screen, without a timer.
+    await fileSystem.exists(fileSystem.dataDirectory)
     const content = newestContent
-    if (content === savedContent) return
     const base64 = encodeJson({ schemaVersion: SCHEMA_VERSION, ...serializeContent(content) })
     savedContent = null
     for (const copyName of listCopyNames(fileName)) {

@@ -10,7 +10,7 @@ export const QUALITY_PRESETS = {
 export const SAMPLE_RATES_HZ = [22050, 44100, 48000]
 export const CHANNEL_COUNTS = [1, 2]
 export const MIC_SOURCES = ['default', 'voice_recognition', 'camcorder', 'unprocessed']
-export const SORT_ORDERS = ['newest', 'name', 'longest']
+const SORT_ORDERS = ['newest', 'name', 'longest']
 export const PLAYBACK_SPEEDS = [1, 1.5, 2]
 
 const SETTING_FIELDS = {

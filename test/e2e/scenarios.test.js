@@ -12,7 +12,7 @@ const ANIMATION_DURATION_MS = 450
 const CONTROL_SELECTOR = 'button, input, [role=button], [role=switch], [role=radio], [role=checkbox], [role=slider]'
 
 const preview = await startPreview()
-const findings = { violations: [], smallTargets: [], externalUrls: [], pageErrors: [] }
+const findings = { violations: [], smallTargets: [], externalUrls: [], pageErrors: [], renderErrors: [] }
 
 // On a phone an aria-hidden view cannot take the focus. In a browser that takes the inert attribute.
 function makeHiddenViewsInert () {
@@ -42,6 +42,7 @@ async function auditScenario (context, name) {
   })
   await openScenario({ page, url: preview.url, name })
   await page.waitForTimeout(ANIMATION_DURATION_MS)
+  if (await page.getByRole('button', { name: 'Share error report' }).isVisible()) findings.renderErrors.push(name)
   await page.evaluate(makeHiddenViewsInert)
   await page.evaluate(axe.source)
   addFindings('violations', await page.evaluate(listSeriousViolations))
@@ -65,3 +66,5 @@ test('every enabled control has a 48-point target', () => assert.deepEqual(findi
 test('no scenario makes a request beyond the preview server', () => assert.deepEqual(findings.externalUrls, []))
 
 test('no scenario throws an uncaught error', () => assert.deepEqual(findings.pageErrors, []))
+
+test('only the scenario of the error page reaches the error boundary', () => assert.deepEqual(findings.renderErrors, ['app-unexpected-error']))

@@ -24,7 +24,7 @@ export function listRowNames () {
     .map(row => (row.props['aria-label'] ?? row.props.accessibilityLabel).split(',')[0])
 }
 
-export function findAncestor (element, isMatch) {
+function findAncestor (element, isMatch) {
   return isMatch(element) ? element : findAncestor(element.parent, isMatch)
 }
 

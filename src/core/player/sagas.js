@@ -15,7 +15,7 @@ import {
 } from './slice.js'
 import { clearSegmentCache, loadSource } from './source-sagas.js'
 import {
-  advanceSource, applySystemPlaybackChange, cycleSpeed, failPlayback, seekPlayback, skipPlayback, startPlayback, trackProgress
+  advanceSource, applySystemPlaybackChange, cycleSpeed, failPlayback, seekToPosition, skipPlayback, startPlayback, trackProgress
 } from './transport-sagas.js'
 
 const selectPlayerFilePath = state => selectPlayerRecording(state)?.filePath
@@ -48,7 +48,7 @@ export function * watchPlayer () {
   yield takeLatest(playerLoaded.type, followRecordingFiles)
   yield takeLatest(sourceRequested.type, guardSaga('loadSource', loadSourceUntilStopped))
   yield takeEvery(playRequested.type, guardSaga('startPlayback', startPlayback))
-  yield takeEvery(seekRequested.type, guardSaga('seekPlayback', seekPlayback))
+  yield takeEvery(seekRequested.type, guardSaga('seekPlayback', seekToPosition))
   yield takeEvery(skipRequested.type, guardSaga('seekPlayback', skipPlayback))
   yield takeEvery(speedCycleRequested.type, cycleSpeed)
   yield takeEvery(sourceProgressed.type, guardSaga('trackProgress', trackProgress))

@@ -32,7 +32,7 @@ function * seekTo (requestedPositionMs) {
   if (yield select(selectPlaybackRecordingId)) yield put(sourceRequested())
 }
 
-export function * seekPlayback ({ payload: positionMs }) {
+export function * seekToPosition ({ payload: positionMs }) {
   yield call(seekTo, positionMs)
 }
 

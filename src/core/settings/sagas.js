@@ -9,7 +9,7 @@ import { selectSettings } from './slice.js'
 
 const selectHideFromRecents = state => selectSettings(state).hideFromRecents
 
-export const refreshCapabilities = guardSaga('getCapabilities', function * readCapabilities () {
+const refreshCapabilities = guardSaga('getCapabilities', function * readCapabilities () {
   const { recorder } = yield getContext('services')
   yield put(deviceMeasured({ capabilities: yield call(recorder.getCapabilities) }))
 }, null)

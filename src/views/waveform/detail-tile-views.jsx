@@ -27,7 +27,7 @@ function TileFrame ({ startMs, layout: { positionValue, width, tileWidth }, chil
 }
 
 function RulerLabels ({ startMs, durationMs, tileWidth }) {
-  const labelWidth = formatTimer(durationMs).length * LABEL_CHARACTER_WIDTH + SPACING.xl
+  const labelWidth = formatTimer(durationMs).length * LABEL_CHARACTER_WIDTH + SPACING.lg
   const intervalMs = 2 * labelWidth <= tileWidth ? TILE_DURATION_MS / 2 : TILE_DURATION_MS
 
   return listMarkTimesMs({ startMs, intervalMs, durationMs }).map(timeMs => (

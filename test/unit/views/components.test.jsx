@@ -6,7 +6,7 @@ import { Button } from '#views/components/button.jsx'
 import { Dialog } from '#views/components/dialog.jsx'
 import { OptionPickerDialog } from '#views/components/option-picker-dialog.jsx'
 import { OverlayHost } from '#views/components/overlay-host.jsx'
-import { SearchField } from '#views/components/search-field.jsx'
+import { SearchInput } from '#views/components/search-input.jsx'
 import { SegmentedControl } from '#views/components/segmented-control.jsx'
 import { Snackbar } from '#views/components/snackbar.jsx'
 import { SwitchRow } from '#views/components/switch-row.jsx'
@@ -53,7 +53,7 @@ test('a disabled option cannot be picked', async () => {
 
 test('the clear button empties the search field', async () => {
   const onChangeText = jest.fn()
-  await renderThemed(<SearchField label='Search recordings' value='al' onChangeText={onChangeText} />)
+  await renderThemed(<SearchInput label='Search recordings' value='al' onChangeText={onChangeText} />)
 
   fireEvent.press(screen.getByRole('button', { name: 'Clear search' }))
 

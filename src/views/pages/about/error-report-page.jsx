@@ -6,7 +6,7 @@ import { selectErrorEntries } from '#core/errors/slice.js'
 import { ROUTES } from '#core/navigation/routes.js'
 import { errorReportShareRequested } from '#core/share/slice.js'
 import { Button } from '#views/components/button.jsx'
-import { FramedSection } from '#views/components/framed-section.jsx'
+import { Fieldset } from '#views/components/fieldset.jsx'
 import { MessageState } from '#views/components/message-state.jsx'
 import { Text } from '#views/components/text.jsx'
 import { SettingsFrame } from '#views/pages/settings/settings-frame.jsx'
@@ -40,9 +40,9 @@ export function ErrorReportPage () {
       <Text variant='small' color='textSecondary'>
         This is the whole report. It has no audio, recording names or file paths, and it stays on this phone unless you share it.
       </Text>
-      <FramedSection legend='Report'>
+      <Fieldset legend='Report'>
         <Text selectable variant='small' style={styles.report}>{formatErrorReport({ entries, deviceInfo })}</Text>
-      </FramedSection>
+      </Fieldset>
     </SettingsFrame>
   )
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { ROUTES } from '#core/navigation/routes.js'
 import { ControlRow } from '#views/components/control-row.jsx'
-import { FramedSection } from '#views/components/framed-section.jsx'
+import { Fieldset } from '#views/components/fieldset.jsx'
 import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
 import { SettingsFrame } from '#views/pages/settings/settings-frame.jsx'
@@ -17,9 +17,9 @@ export function LicencesPage () {
     <SettingsFrame title='Open-source licences' path={ROUTES.licences}>
       <Text variant='small' color='textSecondary'>Hushtape is built with these fonts and libraries. Tap one to read its licence.</Text>
       {licences.groups.map(({ title, entries }) => (
-        <FramedSection key={title} legend={title}>
+        <Fieldset key={title} legend={title}>
           {entries.map(entry => <LicenceRow key={entry.name} {...entry} />)}
-        </FramedSection>
+        </Fieldset>
       ))}
     </SettingsFrame>
   )

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import { ROUTES } from '#core/navigation/routes.js'
-import { FramedSection } from '#views/components/framed-section.jsx'
+import { Fieldset } from '#views/components/fieldset.jsx'
 import { Text } from '#views/components/text.jsx'
 import { SettingsFrame } from '#views/pages/settings/settings-frame.jsx'
 import { SPACING } from '#views/styles/layout.js'
@@ -30,9 +30,9 @@ export function PrivacyPage () {
     <SettingsFrame title='Privacy notice' path={ROUTES.privacy}>
       <Text variant='displayHeadline' style={styles.headline}>What you record stays on this phone.</Text>
       {NOTICE_SECTIONS.map(({ legend, text }) => (
-        <FramedSection key={legend} legend={legend}>
+        <Fieldset key={legend} legend={legend}>
           <Text variant='small' style={styles.paragraph}>{text}</Text>
-        </FramedSection>
+        </Fieldset>
       ))}
     </SettingsFrame>
   )

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectMatchingDurationMs, selectMatchingIds } from '#core/list/selectors.js'
 import { searchTextChanged, selectSearchText, selectSortOrder, sortOrderChanged } from '#core/list/slice.js'
-import { SearchField } from '#views/components/search-field.jsx'
+import { SearchInput } from '#views/components/search-input.jsx'
 import { SegmentedControl } from '#views/components/segmented-control.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatLongDuration, formatSpokenDuration } from '#views/formatting/durations.js'
@@ -24,7 +24,7 @@ export function ListControls () {
 
   return (
     <View style={styles.controls}>
-      <SearchField label='Search recordings' value={searchText} onChangeText={text => dispatch(searchTextChanged(text))} />
+      <SearchInput label='Search recordings' value={searchText} onChangeText={text => dispatch(searchTextChanged(text))} />
       <View style={styles.sortRow}>
         <SegmentedControl
           variant='compact'

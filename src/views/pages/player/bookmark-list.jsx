@@ -21,7 +21,7 @@ function RowSeparator () {
   return <Divider style={styles.separator} />
 }
 
-function EmptyMessage () {
+function NoBookmarksMessage () {
   return (
     <View style={styles.empty}>
       <Icon name='bookmark-plus-outline' size={20} color='textSecondary' />
@@ -44,7 +44,7 @@ export function BookmarkList ({ recording: { id, bookmarks }, header }) {
         alwaysBounceVertical={false}
         contentContainerStyle={!header && styles.content}
         ListHeaderComponent={header}
-        ListEmptyComponent={EmptyMessage}
+        ListEmptyComponent={NoBookmarksMessage}
         ItemSeparatorComponent={RowSeparator}
       />
       <BookmarkMenu recordingId={id} bookmark={menuBookmark} onDismiss={() => setMenuBookmark(null)} />

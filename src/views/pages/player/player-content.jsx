@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { FramedSection } from '#views/components/framed-section.jsx'
+import { Fieldset } from '#views/components/fieldset.jsx'
 import { Text } from '#views/components/text.jsx'
 import { PAGE_MARGIN, SPACING } from '#views/styles/layout.js'
 
@@ -41,9 +41,9 @@ export function PlayerContent ({ recording }) {
     return (
       <View style={[styles.stack, styles.tallPage]}>
         {controls}
-        <FramedSection legend={legend} hasDividers={false} style={styles.bookmarks} contentStyle={styles.bookmarkContent}>
+        <Fieldset legend={legend} hasDividers={false} style={styles.bookmarks} contentStyle={styles.bookmarkContent}>
           <BookmarkList recording={recording} />
-        </FramedSection>
+        </Fieldset>
         {tools}
       </View>
     )

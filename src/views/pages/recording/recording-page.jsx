@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
   landscapeBody: { flexDirection: 'row', gap: SPACING.lg },
   column: { flex: 1 },
   scrollContent: { flexGrow: 1, gap: SPACING.sm },
-  sideColumn: { width: '42%', justifyContent: 'center', gap: SPACING.sm },
+  sideColumn: { width: '42%', minWidth: 232, justifyContent: 'center', gap: SPACING.sm },
   sideStatus: { flexGrow: 0 }
 })

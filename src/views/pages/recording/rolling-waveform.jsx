@@ -28,8 +28,8 @@ const TILE_WIDTH = BARS_PER_TILE * BAR_STEP
 // Longer than the interval of the level events, so that a late one does not stop the motion.
 const SCROLL_DURATION_MS = 100
 const MAX_ANIMATED_DISTANCE = 40
-// -6 dBFS. Speech rarely comes closer to full scale.
-const FULL_HEIGHT_PEAK_LEVEL = 238
+// -12 dBFS. Speech at arm's length rarely comes closer to full scale.
+const FULL_HEIGHT_PEAK_LEVEL = 221
 
 export function RollingWaveform ({ sampleRateHz, bookmarks, isLive, style }) {
   const styles = useStyles()

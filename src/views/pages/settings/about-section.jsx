@@ -2,7 +2,7 @@ import { useDispatch } from 'react-redux'
 
 import { ROUTES } from '#core/navigation/routes.js'
 import { pageOpened } from '#core/navigation/slice.js'
-import { FramedSection } from '#views/components/framed-section.jsx'
+import { Fieldset } from '#views/components/fieldset.jsx'
 import { ValueRow } from '#views/components/value-row.jsx'
 import { useServices } from '#views/shell/services-context.js'
 
@@ -11,10 +11,10 @@ export function AboutSection () {
   const { deviceInfo } = useServices()
 
   return (
-    <FramedSection legend='About'>
+    <Fieldset legend='About'>
       <ValueRow label='Error report' onPress={() => dispatch(pageOpened(ROUTES.errorReport))} />
       <ValueRow label='Open-source licences' onPress={() => dispatch(pageOpened(ROUTES.licences))} />
       <ValueRow label='Version' value={deviceInfo.appVersion} />
-    </FramedSection>
+    </Fieldset>
   )
 }

@@ -4,7 +4,7 @@ import { selectListedIds } from '#core/list/selectors.js'
 import { selectDevice } from '#core/settings/device-slice.js'
 import { selectSettings, settingsChanged } from '#core/settings/slice.js'
 import { shareRequested } from '#core/share/slice.js'
-import { FramedSection } from '#views/components/framed-section.jsx'
+import { Fieldset } from '#views/components/fieldset.jsx'
 import { ValueRow } from '#views/components/value-row.jsx'
 import { formatCount, formatSize } from '#views/formatting/quantities.js'
 
@@ -21,7 +21,7 @@ export function LibrarySection () {
   const countText = formatCount(recordingIds.length, 'recording')
 
   return (
-    <FramedSection legend='Library'>
+    <Fieldset legend='Library'>
       <PickerRow
         label='Default sort'
         options={SORT_OPTIONS}
@@ -39,6 +39,6 @@ export function LibrarySection () {
         isDisabled={isEmpty}
         onPress={() => dispatch(shareRequested(recordingIds))}
       />
-    </FramedSection>
+    </Fieldset>
   )
 }

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectCapabilities } from '#core/settings/device-slice.js'
 import { selectIsVoiceProcessingOn, selectRecordingOptions } from '#core/settings/recording-options.js'
 import { settingsChanged } from '#core/settings/slice.js'
-import { FramedSection } from '#views/components/framed-section.jsx'
+import { Fieldset } from '#views/components/fieldset.jsx'
 import { SwitchRow } from '#views/components/switch-row.jsx'
 
 import { PickerRow } from './picker-row.jsx'
@@ -29,7 +29,7 @@ export function MicrophoneSection () {
   const isAutoGainBlocked = isCombined && !isVoiceProcessingOn
 
   return (
-    <FramedSection legend='Microphone'>
+    <Fieldset legend='Microphone'>
       <PickerRow
         label='Source'
         title='Microphone source'
@@ -44,7 +44,7 @@ export function MicrophoneSection () {
         isDisabled={isAutoGainBlocked}
         effectNames={['autoGain']}
       />
-    </FramedSection>
+    </Fieldset>
   )
 }
 

@@ -6,7 +6,7 @@ import { ROUTES } from '#core/navigation/routes.js'
 import { pageOpened } from '#core/navigation/slice.js'
 import { selectBiometryType } from '#core/settings/device-slice.js'
 import { selectSettings, settingsChanged } from '#core/settings/slice.js'
-import { FramedSection } from '#views/components/framed-section.jsx'
+import { Fieldset } from '#views/components/fieldset.jsx'
 import { SwitchRow } from '#views/components/switch-row.jsx'
 import { ValueRow } from '#views/components/value-row.jsx'
 import { BIOMETRY_BY_TYPE } from '#views/pages/lock/biometry.js'
@@ -20,7 +20,7 @@ export function PrivacySection () {
   const isAdConsentRequired = useSelector(selectIsAdConsentRequired)
 
   return (
-    <FramedSection legend='Privacy'>
+    <Fieldset legend='Privacy'>
       <SwitchRow label='App lock' isOn={lockEnabled} onChange={isOn => dispatch(pinSetupOpened(isOn ? 'enable' : 'disable'))} />
       {lockEnabled && <ValueRow label='Change PIN' onPress={() => dispatch(pinSetupOpened('change'))} />}
       {lockEnabled && <BiometricsRow />}
@@ -35,7 +35,7 @@ export function PrivacySection () {
         />
       )}
       <ValueRow label='Privacy notice' onPress={() => dispatch(pageOpened(ROUTES.privacy))} />
-    </FramedSection>
+    </Fieldset>
   )
 }
 

@@ -5,7 +5,7 @@ import { MS_PER_HOUR } from '#core/format-duration.js'
 import { selectCapabilities } from '#core/settings/device-slice.js'
 import { estimateSizeBytes, selectIsVoiceProcessingOn, selectQualityName, selectRecordingOptions } from '#core/settings/recording-options.js'
 import { qualityPresetChosen, settingsChanged } from '#core/settings/slice.js'
-import { FramedSection } from '#views/components/framed-section.jsx'
+import { Fieldset } from '#views/components/fieldset.jsx'
 import { SegmentedControl } from '#views/components/segmented-control.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatSize } from '#views/formatting/quantities.js'
@@ -22,7 +22,7 @@ export function QualitySection () {
   const { sampleRateHz, channels, bitrateKbps } = useSelector(selectRecordingOptions)
 
   return (
-    <FramedSection legend='Quality'>
+    <Fieldset legend='Quality'>
       <View style={styles.presets}>
         <SegmentedControl label='Quality' options={QUALITY_OPTIONS} value={qualityName} onChange={name => dispatch(qualityPresetChosen(name))} />
         <Text variant='caption' color='textSecondary'>
@@ -44,7 +44,7 @@ export function QualitySection () {
         value={channels}
         onChange={value => dispatch(settingsChanged({ channels: value }))}
       />
-    </FramedSection>
+    </Fieldset>
   )
 }
 

@@ -5,7 +5,7 @@ import { FINE_STEP_MS } from '#core/player/position-math.js'
 import { selectCanMoveEdgeToPlayhead } from '#core/trim/selectors.js'
 import { selectTrim, trimEdgeAtPlayheadRequested, trimEdgeStepRequested } from '#core/trim/slice.js'
 import { Button } from '#views/components/button.jsx'
-import { FramedSection } from '#views/components/framed-section.jsx'
+import { Fieldset } from '#views/components/fieldset.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatTimerWithTenths } from '#views/formatting/durations.js'
@@ -36,7 +36,7 @@ function EdgeControl ({ edge, name, stepperWidth, actionWidth }) {
   const canMoveToPlayhead = useVisibleSelector(state => selectCanMoveEdgeToPlayhead(state, edge))
 
   return (
-    <FramedSection legend={name} hasDividers={false} style={[styles.control, { flexBasis: stepperWidth + 2 * BORDER_WIDTH }]} contentStyle={styles.content}>
+    <Fieldset legend={name} hasDividers={false} style={[styles.control, { flexBasis: stepperWidth + 2 * BORDER_WIDTH }]} contentStyle={styles.content}>
       <View style={[styles.cell, styles.stepper, { flexBasis: stepperWidth }]}>
         <StepButton edge={edge} stepMs={-FINE_STEP_MS} icon='minus' label={`${name} 0.1 seconds earlier`} accessibilityValue={{ text: timeText }} />
         <View style={styles.time}><Text variant='smallStrong'>{timeText}</Text></View>
@@ -45,7 +45,7 @@ function EdgeControl ({ edge, name, stepperWidth, actionWidth }) {
       <View style={[styles.cell, { flexBasis: actionWidth }]}>
         <Button variant='quiet' label={`${name} here`} isDisabled={!canMoveToPlayhead} onPress={() => dispatch(trimEdgeAtPlayheadRequested(edge))} />
       </View>
-    </FramedSection>
+    </Fieldset>
   )
 }
 

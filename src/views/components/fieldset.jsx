@@ -10,7 +10,7 @@ import { TEXT_VARIANTS } from '#views/styles/typography.js'
 const LEGEND_OFFSET = TEXT_VARIANTS.label.lineHeight / 2
 
 /** A hairline frame with legend set into its top edge and a divider between its direct children. */
-export function FramedSection ({ legend, hasDividers = true, style, contentStyle, children }) {
+export function Fieldset ({ legend, hasDividers = true, style, contentStyle, children }) {
   const styles = useStyles()
   return (
     <View style={style}>

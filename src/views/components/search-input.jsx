@@ -13,7 +13,7 @@ function renderSearchIcon () {
 }
 
 /** label is both the placeholder and the accessible name. */
-export function SearchField ({ label, value, onChangeText }) {
+export function SearchInput ({ label, value, onChangeText }) {
   const styles = useStyles()
   const { colors } = useTheme()
   // Replaces Paper's clear button, which is smaller than the minimum target and stays focusable while invisible.
