@@ -49,10 +49,10 @@ export function createDocumentSaver ({ fileSystem, fileName, serializeContent })
   let savedContent = null
 
   async function writeNewestContent () {
-    if (newestContent === savedContent) return
+    const content = newestContent
+    if (content === savedContent) return
     // Encoding a large library blocks the thread. A native call first lets the change reach the screen, without a timer.
     await fileSystem.exists(fileSystem.dataDirectory)
-    const content = newestContent
     const base64 = encodeJson({ schemaVersion: SCHEMA_VERSION, ...serializeContent(content) })
     savedContent = null
     for (const copyName of listCopyNames(fileName)) {

@@ -100,6 +100,17 @@ describe('createDocumentSaver', () => {
     expect(serializeContent.mock.calls).toEqual([[1], [3]])
   })
 
+  test('encodes nothing until a native call has returned', async () => {
+    const fileSystem = { ...await createSeededFileSystem(), exists: jest.fn(() => new Promise(() => {})) }
+    const serializeContent = jest.fn(value => ({ value }))
+
+    createDocumentSaver({ fileSystem, fileName: 'test.json', serializeContent }).saveContent(1)
+    await Promise.resolve()
+
+    expect(fileSystem.exists).toHaveBeenCalled()
+    expect(serializeContent).not.toHaveBeenCalled()
+  })
+
   test('keeps the previous content when the disk is full', async () => {
     const fileSystem = await createSeededFileSystem()
     await loadStoredData(fileSystem)
