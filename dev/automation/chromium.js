@@ -14,9 +14,9 @@ function findChromiumPath () {
 }
 
 /** Resolves with a headless Playwright browser. The WAV file at `microphoneWavPath` becomes its microphone. */
-export function launchChromium ({ microphoneWavPath } = {}) {
+export function launchChromium ({ microphoneWavPath, flags = [] } = {}) {
   const microphoneFlags = microphoneWavPath
     ? ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', `--use-file-for-fake-audio-capture=${microphoneWavPath}`]
     : []
-  return chromium.launch({ executablePath: findChromiumPath(), args: [...BASE_FLAGS, ...microphoneFlags] })
+  return chromium.launch({ executablePath: findChromiumPath(), args: [...BASE_FLAGS, ...microphoneFlags, ...flags] })
 }

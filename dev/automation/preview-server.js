@@ -11,12 +11,12 @@ const CONFIG_PATH = fileURLToPath(new URL('../vite.config.js', import.meta.url))
  * Serves the preview on a free port and resolves with `{ url, close }`; `url` has no trailing slash. It serves a
  * private bundle, so pages load quickly and concurrent runs share neither a dependency cache nor hot reloads.
  */
-export async function startPreviewServer () {
+export async function startPreviewServer ({ configPath = CONFIG_PATH } = {}) {
   // Keeps React's warnings in the bundle.
   process.env.NODE_ENV ??= 'development'
   const outputDirectory = await mkdtemp(join(tmpdir(), 'hushtape-preview-'))
   const removeOutput = () => rm(outputDirectory, { recursive: true })
-  const config = { configFile: CONFIG_PATH, logLevel: 'error', build: { outDir: outputDirectory, reportCompressedSize: false } }
+  const config = { configFile: configPath, logLevel: 'error', build: { outDir: outputDirectory, reportCompressedSize: false } }
   try {
     await build(config)
   } catch (error) {
