@@ -139,7 +139,7 @@ test('a tap on a bookmark moves the audio to it', async context => {
   await tapWaveform(app, 10_000)
   await app.pressButton('Play')
 
-  await app.page.getByRole('button', { name: /^Bookmark 1,/ }).click()
+  await app.page.getByRole('button', { name: /, Bookmark 1$/ }).click()
 
   await app.waitForAudioPosition(89_000)
   assert.ok((await app.readAudioElement()).positionMs < 95_000)

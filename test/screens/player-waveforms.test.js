@@ -184,7 +184,7 @@ describe('bookmarks', () => {
   test('a tap in the list seeks', async () => {
     const app = await renderPlayer({ recording: { bookmarks: [STORM] } })
 
-    await app.pressButton('The storm, 45 seconds')
+    await app.pressButton('0:45, The storm')
 
     expect(getTimer()).toHaveTextContent('00:45')
   })

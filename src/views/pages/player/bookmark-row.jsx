@@ -7,7 +7,6 @@ import { seekRequested } from '#core/player/slice.js'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
-import { formatSpokenDuration } from '#views/formatting/durations.js'
 import { SPACING } from '#views/styles/layout.js'
 
 const NO_BREAK_SPACE = '\u00A0'
@@ -16,11 +15,12 @@ const NO_BREAK_SPACE = '\u00A0'
 export const BookmarkRow = memo(function BookmarkRow ({ bookmark, timeCharacterCount, onMenuPress }) {
   const dispatch = useDispatch()
   const { label, positionMs } = bookmark
+  const timeText = formatDuration(positionMs)
 
   return (
     <View style={styles.row}>
-      <Touchable label={`${label}, ${formatSpokenDuration(positionMs)}`} onPress={() => dispatch(seekRequested(positionMs))} style={styles.target}>
-        <Text color='textSecondary'>{formatDuration(positionMs).padStart(timeCharacterCount, NO_BREAK_SPACE)}</Text>
+      <Touchable label={`${timeText}, ${label}`} onPress={() => dispatch(seekRequested(positionMs))} style={styles.target}>
+        <Text color='textSecondary'>{timeText.padStart(timeCharacterCount, NO_BREAK_SPACE)}</Text>
         <Text numberOfLines={2} style={styles.label}>{label}</Text>
       </Touchable>
       <IconButton icon='dots-horizontal' iconSize={20} color='textSecondary' label={`Options for ${label}`} onPress={() => onMenuPress(bookmark)} />

@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useStore } from 'react-redux'
 
 import { FINE_STEP_MS } from '#core/player/position-math.js'
 import { selectCanMoveEdgeToPlayhead } from '#core/trim/selectors.js'
@@ -9,6 +9,7 @@ import { Fieldset } from '#views/components/fieldset.jsx'
 import { IconButton } from '#views/components/icon-button.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatTimerWithTenths } from '#views/formatting/durations.js'
+import { announceText } from '#views/hooks/use-announcement.js'
 import { useVisibleSelector } from '#views/hooks/use-visible-selector.js'
 import { BORDER_WIDTH, MIN_TARGET_SIZE, SPACING } from '#views/styles/layout.js'
 import { createStylesHook } from '#views/styles/theme.js'
@@ -22,9 +23,14 @@ const TIME_CHARACTER_WIDTH = 7.8
 const TIME_OVERLAP = SPACING.sm
 const MIN_ACTION_WIDTH = 112
 
+const selectEdgeText = (state, edge) => formatTimerWithTenths(selectTrim(state).range[edge])
+
 function StepButton ({ edge, stepMs, ...buttonProps }) {
-  const dispatch = useDispatch()
-  const pressProps = useRepeatingPress(multiplier => dispatch(trimEdgeStepRequested({ edge, offsetMs: stepMs * multiplier })))
+  const store = useStore()
+  const pressProps = useRepeatingPress(multiplier => {
+    store.dispatch(trimEdgeStepRequested({ edge, offsetMs: stepMs * multiplier }))
+    announceText(selectEdgeText(store.getState(), edge))
+  })
   return <IconButton {...buttonProps} {...pressProps} iconSize={20} />
 }
 
@@ -32,15 +38,15 @@ function StepButton ({ edge, stepMs, ...buttonProps }) {
 function EdgeControl ({ edge, name, stepperWidth, actionWidth }) {
   const styles = useStyles()
   const dispatch = useDispatch()
-  const timeText = useVisibleSelector(state => formatTimerWithTenths(selectTrim(state).range[edge]))
+  const timeText = useVisibleSelector(state => selectEdgeText(state, edge))
   const canMoveToPlayhead = useVisibleSelector(state => selectCanMoveEdgeToPlayhead(state, edge))
 
   return (
     <Fieldset legend={name} hasDividers={false} style={[styles.control, { flexBasis: stepperWidth + 2 * BORDER_WIDTH }]} contentStyle={styles.content}>
       <View style={[styles.cell, styles.stepper, { flexBasis: stepperWidth }]}>
-        <StepButton edge={edge} stepMs={-FINE_STEP_MS} icon='minus' label={`${name} 0.1 seconds earlier`} accessibilityValue={{ text: timeText }} />
+        <StepButton edge={edge} stepMs={-FINE_STEP_MS} icon='minus' label={`${name} 0.1 seconds earlier`} />
         <View style={styles.time}><Text variant='smallStrong'>{timeText}</Text></View>
-        <StepButton edge={edge} stepMs={FINE_STEP_MS} icon='plus' label={`${name} 0.1 seconds later`} accessibilityValue={{ text: timeText }} />
+        <StepButton edge={edge} stepMs={FINE_STEP_MS} icon='plus' label={`${name} 0.1 seconds later`} />
       </View>
       <View style={[styles.cell, { flexBasis: actionWidth }]}>
         <Button variant='quiet' label={`${name} here`} isDisabled={!canMoveToPlayhead} onPress={() => dispatch(trimEdgeAtPlayheadRequested(edge))} />
