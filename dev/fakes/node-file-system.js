@@ -12,20 +12,29 @@ function withDescriptor (path, flags, operation) {
   }
 }
 
+// Calls are synchronous, so one buffer serves them all, without the page faults of a new one for each.
+let sharedBuffer = Buffer.alloc(0)
+
+function getBuffer (minLength) {
+  if (sharedBuffer.length < minLength) sharedBuffer = Buffer.allocUnsafe(minLength)
+  return sharedBuffer
+}
+
 const nodeVolume = {
   getEntry (path) {
     const stats = fs.statSync(path, { throwIfNoEntry: false })
     return stats ? { size: stats.isDirectory() ? 0 : stats.size, mtime: stats.mtime, isDirectory: stats.isDirectory() } : null
   },
   readBase64 (path, position, length) {
-    const buffer = Buffer.allocUnsafe(length)
+    const buffer = getBuffer(length)
     const byteCount = withDescriptor(path, 'r', descriptor => fs.readSync(descriptor, buffer, 0, length, position))
     return buffer.toString('base64', 0, byteCount)
   },
   writeBase64 (path, data, position) {
-    const buffer = Buffer.from(data, 'base64')
+    const buffer = getBuffer(data.length)
+    const byteCount = buffer.write(data, 'base64')
     const flags = fs.constants.O_WRONLY | fs.constants.O_CREAT
-    withDescriptor(path, flags, descriptor => fs.writeSync(descriptor, buffer, 0, buffer.length, position))
+    withDescriptor(path, flags, descriptor => fs.writeSync(descriptor, buffer, 0, byteCount, position))
   },
   listNames: path => fs.readdirSync(path),
   createDirectory (path) {

@@ -56,15 +56,26 @@ function readFormat (data, offset) {
 // The first three header bytes are the same in every frame of one format.
 function createStream (data, { sampleRateHz, channels }) {
   const formatByte = ((OBJECT_TYPE_AAC_LC - 1) << 6) | (SAMPLE_RATES_HZ.indexOf(sampleRateHz) << 2)
-  return { data, channels, headerPrefix: SYNC_WORD + String.fromCharCode(formatByte) }
+  return { data, channels, headerPrefix: SYNC_WORD + String.fromCharCode(formatByte), frameLengthByHeader: new Map() }
 }
 
-// Returns 0 unless a whole header of the stream's format is at offset.
-function readFrameLength ({ data, channels, headerPrefix }, offset) {
-  if (offset + HEADER_LENGTH > data.length || !data.startsWith(headerPrefix, offset)) return 0
-  const channelByte = data.charCodeAt(offset + 3)
-  const frameLength = ((channelByte & 0x03) << 11) | (data.charCodeAt(offset + 4) << 3) | (data.charCodeAt(offset + 5) >> 5)
+function decodeFrameLength ({ channels, headerPrefix }, header) {
+  if (header.length < HEADER_LENGTH || !header.startsWith(headerPrefix)) return 0
+  const channelByte = header.charCodeAt(3)
+  const frameLength = ((channelByte & 0x03) << 11) | (header.charCodeAt(4) << 3) | (header.charCodeAt(5) >> 5)
   return channelByte >> 6 === channels && frameLength > HEADER_LENGTH ? frameLength : 0
+}
+
+// Returns 0 unless a whole header of the stream's format is at offset. Headers repeat within a segment, and in an
+// interpreter one lookup costs less than decoding the fields.
+function readFrameLength (stream, offset) {
+  const header = stream.data.slice(offset, offset + HEADER_LENGTH)
+  let frameLength = stream.frameLengthByHeader.get(header)
+  if (frameLength === undefined) {
+    frameLength = decodeFrameLength(stream, header)
+    stream.frameLengthByHeader.set(header, frameLength)
+  }
+  return frameLength
 }
 
 function isConfirmedFrame (stream, offset) {
