@@ -169,6 +169,18 @@ describe('saving', () => {
     expect(app.getButton(SAVE_LABEL)).toBeEnabled()
   })
 
+  test('leaves no file at the next launch when the app is killed during it', async () => {
+    const app = await renderTrimmedRange()
+    const initialFiles = app.listDataFiles()
+    app.services.fileSystem.moveFile = () => new Promise(() => {})
+    await app.pressButton(SAVE_LABEL)
+    expect(app.listDataFiles()).not.toEqual(initialFiles)
+
+    const relaunchedApp = await app.relaunch()
+
+    expect(relaunchedApp.listDataFiles()).toEqual(initialFiles)
+  })
+
   test('without enough space says how much to free and removes its partial output', async () => {
     const app = await renderTrimmedRange()
     const initialFiles = app.listDataFiles()

@@ -14,7 +14,9 @@ const MAX_DISPLAYED_NAME_LENGTH = 22
 
 function truncateName (name, maxLength) {
   const codePoints = Array.from(name)
-  return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength - 1).join('').trimEnd()}…` : name
+  if (codePoints.length <= maxLength) return name
+  // The directional isolate puts the ellipsis at the end of a right-to-left name too.
+  return `\u2068${codePoints.slice(0, maxLength - 1).join('').trimEnd()}…\u2069`
 }
 
 /**
