@@ -3,6 +3,7 @@
 import { convertFramesToMs, convertMsToFrames, SAMPLES_PER_FRAME } from '#audio/frame-time.js'
 import { createListenerSet } from '#platform/listener-set.js'
 import { createSegmentWriter } from '#dev/fakes/segment-writer.js'
+import { createSerialQueue } from '#storage/serial-queue.js'
 
 const MIN_AVAILABLE_BYTES = 20_000_000
 const MAX_DURATION_SECONDS = 12 * 60 * 60
@@ -21,15 +22,8 @@ export function createSegmentRecorder ({ fileSystem, input, isInForeground }) {
   let status = { recorderState: 'idle', transitionReason: 'userRequested', durationMs: 0, outputDirectory: null }
   let session = null
   let isCallActive = false
-  let queueTail = Promise.resolve()
-
-  function serializeCalls (operation) {
-    return (...parameters) => {
-      const result = queueTail.then(() => operation(...parameters))
-      queueTail = Promise.allSettled([result])
-      return result
-    }
-  }
+  const enqueueTask = createSerialQueue()
+  const serializeCalls = operation => (...parameters) => enqueueTask(() => operation(...parameters))
 
   function getStatus () {
     return { ...status, durationMs: session ? convertFramesToMs(session.writer.getFrameCount(), session.sampleRateHz) : 0 }

@@ -8,6 +8,7 @@ import {
   createMessageNotification,
   createRecordingNotification
 } from '#platform/notifications/notification-content.js'
+import { createSerialQueue } from '#storage/serial-queue.js'
 
 function createServiceTask () {
   const serviceTask = {}
@@ -18,16 +19,9 @@ function createServiceTask () {
 export function createNotificationService ({ notifee, notifeeEnums, platformName }) {
   const { AuthorizationStatus, EventType } = notifeeEnums
   const { subscribe, emitEvent } = createListenerSet()
-  let queueTail = Promise.resolve()
+  const enqueueOperation = createSerialQueue()
   let recordingNotification = null
   let serviceTask = null
-
-  function enqueueOperation (operation) {
-    const result = queueTail.then(operation)
-    // The caller receives the rejection through result; later operations still run.
-    queueTail = Promise.allSettled([result])
-    return result
-  }
 
   function enqueueInternalOperation (operation) {
     enqueueOperation(operation).catch(error => console.warn(`Notification update failed with code ${error.code}`))
