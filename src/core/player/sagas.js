@@ -50,7 +50,7 @@ export function * watchPlayer () {
   yield takeEvery(playRequested.type, guardSaga('startPlayback', startPlayback))
   yield takeEvery(seekRequested.type, guardSaga('seekPlayback', seekToPosition))
   yield takeEvery(skipRequested.type, guardSaga('seekPlayback', skipPlayback))
-  yield takeEvery(speedCycleRequested.type, cycleSpeed)
+  yield takeEvery(speedCycleRequested.type, guardSaga('cycleSpeed', cycleSpeed))
   yield takeEvery(sourceProgressed.type, guardSaga('trackProgress', trackProgress))
   yield takeEvery(sourceEnded.type, guardSaga('advanceSource', advanceSource))
   yield takeEvery(sourceFailed.type, guardSaga('failPlayback', failPlayback, null))

@@ -7,6 +7,7 @@ import { requireJoinedRecording } from '#core/join/sagas.js'
 import { recordingsAdded } from '#core/library/slice.js'
 import { getTrimPath } from '#core/navigation/routes.js'
 import { pageOpened } from '#core/navigation/slice.js'
+import { clampPosition } from '#core/player/position-math.js'
 import { selectPlayerRecording } from '#core/player/selectors.js'
 import { pauseRequested, playerOpened } from '#core/player/slice.js'
 import { createRecordingRow } from '#storage/library-schema.js'
@@ -31,7 +32,7 @@ function createTrimmedRow ({ recording, trimmedId, range, audioFields, offsetMs 
   const bookmarks = recording.bookmarks
     .filter(({ positionMs }) => positionMs >= range.startMs && positionMs <= range.endMs)
     .map(({ label, positionMs }) => (
-      { id: createUuid(), label, positionMs: Math.min(Math.max(0, positionMs - offsetMs), audioFields.durationMs) }
+      { id: createUuid(), label, positionMs: clampPosition(positionMs - offsetMs, 0, audioFields.durationMs) }
     ))
   return createRecordingRow({
     id: trimmedId,
@@ -73,9 +74,9 @@ function * cancelTrimJob () {
 
 export function * watchTrim () {
   yield takeEvery(trimOpened.type, guardSaga('openTrim', openTrimPage))
-  yield takeEvery(trimEdgeAdjustRequested.type, adjustEdge)
-  yield takeEvery(trimEdgeStepRequested.type, stepEdge)
-  yield takeEvery(trimEdgeAtPlayheadRequested.type, moveEdgeToPlayhead)
+  yield takeEvery(trimEdgeAdjustRequested.type, guardSaga('adjustTrim', adjustEdge))
+  yield takeEvery(trimEdgeStepRequested.type, guardSaga('adjustTrim', stepEdge))
+  yield takeEvery(trimEdgeAtPlayheadRequested.type, guardSaga('adjustTrim', moveEdgeToPlayhead))
   yield takeLeading(trimSaveRequested.type, guardSaga('trim', saveTrim))
-  yield takeEvery(trimCancelRequested.type, cancelTrimJob)
+  yield takeEvery(trimCancelRequested.type, guardSaga('cancelTrim', cancelTrimJob))
 }

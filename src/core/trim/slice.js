@@ -2,7 +2,7 @@ import { createAction, createSlice } from '@reduxjs/toolkit'
 
 import { getTrimPath } from '#core/navigation/routes.js'
 import { selectCurrentPath } from '#core/navigation/slice.js'
-import { roundToTenths } from '#core/player/position-math.js'
+import { clampPosition, roundPosition } from '#core/player/position-math.js'
 
 export const MIN_TRIM_DURATION_MS = 500
 
@@ -17,10 +17,6 @@ export const trimEdgeAtPlayheadRequested = createAction('trim/trimEdgeAtPlayhead
 export const trimSaveRequested = createAction('trim/trimSaveRequested')
 export const trimCancelRequested = createAction('trim/trimCancelRequested')
 
-function clamp (value, min, max) {
-  return Math.min(Math.max(value, min), max)
-}
-
 const slice = createSlice({
   name: 'trim',
   initialState: { recordingId: null, durationMs: 0, range: { startMs: 0, endMs: 0 }, isSaving: false },
@@ -30,10 +26,10 @@ const slice = createSlice({
     },
     /** `{ edge, positionMs }`. The position is rounded to 0.1 s, except at the end of the recording, and clamped. */
     trimEdgeMoved ({ range, durationMs }, { payload: { edge, positionMs } }) {
-      const roundedMs = positionMs >= durationMs ? durationMs : roundToTenths(positionMs)
+      const roundedMs = roundPosition(positionMs, durationMs)
       range[edge] = edge === 'startMs'
-        ? clamp(roundedMs, 0, Math.max(0, range.endMs - MIN_TRIM_DURATION_MS))
-        : clamp(roundedMs, range.startMs + MIN_TRIM_DURATION_MS, durationMs)
+        ? clampPosition(roundedMs, 0, Math.max(0, range.endMs - MIN_TRIM_DURATION_MS))
+        : clampPosition(roundedMs, range.startMs + MIN_TRIM_DURATION_MS, durationMs)
     },
     trimSavingChanged (state, { payload: isSaving }) {
       state.isSaving = isSaving

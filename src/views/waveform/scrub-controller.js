@@ -1,6 +1,6 @@
 // A scrub shows positions without seeking, and seeks once when the finger lifts or the momentum ends.
 
-import { roundToTenths } from '#core/player/position-math.js'
+import { clampPosition, roundPosition } from '#core/player/position-math.js'
 import { scrubMoved, selectIsScrubbing, selectPositionMs } from '#core/player/position-slice.js'
 import { seekRequested } from '#core/player/slice.js'
 
@@ -14,7 +14,7 @@ export function createScrubController ({ store, durationMs }) {
   const isScrubbing = () => selectIsScrubbing(store.getState())
 
   function moveScrub (positionMs) {
-    store.dispatch(scrubMoved(Math.min(Math.max(Math.round(positionMs), 0), durationMs)))
+    store.dispatch(scrubMoved(clampPosition(Math.round(positionMs), 0, durationMs)))
   }
 
   function stopMomentum () {
@@ -25,8 +25,7 @@ export function createScrubController ({ store, durationMs }) {
   /** Seeks to the shown position, unless the momentum still moves it. */
   function finishScrub () {
     if (frameId !== null || !isScrubbing()) return
-    const positionMs = getPositionMs()
-    store.dispatch(seekRequested(positionMs === durationMs ? durationMs : roundToTenths(positionMs)))
+    store.dispatch(seekRequested(roundPosition(getPositionMs(), durationMs)))
   }
 
   /** velocity is in milliseconds of audio per millisecond. */
