@@ -9,12 +9,11 @@ import { runFileJob } from '#core/jobs/sagas.js'
 import { isUnfinished, selectRecording, selectRecordings, selectSegments } from '#core/library/selectors.js'
 import { recordingUpdated } from '#core/library/slice.js'
 import { saveLibrary } from '#core/persistence/sagas.js'
+import { estimateBitrateKbps } from '#core/settings/recording-options.js'
 import { joinRecordingFiles, measureRecordingFiles } from '#storage/join-recording.js'
 import { removeSegmentFiles } from '#storage/recording-files.js'
 
 import { joinRequested, joinSettled } from './actions.js'
-
-const BITS_PER_BYTE = 8
 
 function isUnread (recording) {
   return isUnfinished(recording) || recording.status === 'damaged' || recording.durationMs === 0
@@ -26,7 +25,7 @@ export function createAudioChanges ({ recording, audioFields, joinedStatus }) {
   return {
     ...audioFields,
     status: isUnread(recording) ? joinedStatus : recording.status,
-    bitrateKbps: recording.bitrateKbps || Math.round(sizeBytes * BITS_PER_BYTE / durationMs),
+    bitrateKbps: recording.bitrateKbps || estimateBitrateKbps(sizeBytes, durationMs),
     bookmarks: recording.bookmarks.map(bookmark => ({ ...bookmark, positionMs: Math.min(bookmark.positionMs, durationMs) }))
   }
 }

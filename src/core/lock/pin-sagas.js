@@ -59,7 +59,7 @@ export function * checkPin (pin) {
 }
 
 /** The remaining time follows the clock, but drops with every tick, so a clock that moves backwards adds nothing. */
-function * countDown () {
+function * runCooldownTimer () {
   let maxRemainingMs = COOLDOWN_MS
   while (yield select(selectLockoutUntil)) {
     const clockRemainingMs = Date.parse(yield select(selectLockoutUntil)) - Date.now()
@@ -78,7 +78,7 @@ function * countDown () {
 export function * watchCooldown () {
   while (true) {
     yield call(waitUntil, selectLockoutUntil)
-    yield call(countDown)
+    yield call(runCooldownTimer)
     yield put(cooldownTicked(0))
   }
 }

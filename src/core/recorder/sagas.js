@@ -7,6 +7,7 @@ import { actionChannel, call, fork, getContext, put, select, take, takeEvery } f
 import { appForegrounded, selectIsInForeground } from '#core/app/slice.js'
 import { guardSaga } from '#core/errors/guard-saga.js'
 import { errorOccurred } from '#core/errors/slice.js'
+import { MS_PER_HOUR } from '#core/format-duration.js'
 import { recordingUpdated, segmentAdded } from '#core/library/slice.js'
 import { ROUTES } from '#core/navigation/routes.js'
 import { pagesReplaced } from '#core/navigation/slice.js'
@@ -25,7 +26,7 @@ import { getRecorderFailure, startRecording } from './start-sagas.js'
 import { discardRecording, finishRecording, joinStoppedRecording, nameRecording, stopRecording } from './stop-sagas.js'
 
 // The native recorder enforces both limits. Here they only give the time that is left.
-const MAX_DURATION_MS = 12 * 60 * 60 * 1000
+const MAX_DURATION_MS = 12 * MS_PER_HOUR
 const STOP_THRESHOLD_BYTES = 20_000_000
 
 const measureMaxDuration = guardSaga('measureFreeSpace', function * readFreeSpace () {

@@ -17,6 +17,10 @@ export function estimateDurationMs (bitrateKbps, sizeBytes) {
   return Math.floor(sizeBytes * BITS_PER_BYTE / bitrateKbps)
 }
 
+export function estimateBitrateKbps (sizeBytes, durationMs) {
+  return Math.round(sizeBytes * BITS_PER_BYTE / durationMs)
+}
+
 /** The name of the preset, or 'custom' once the sample rate or the channel count differs from it. */
 export function selectQualityName (state) {
   const { qualityPreset, sampleRateHz, channels } = selectSettings(state)

@@ -1,10 +1,10 @@
 // Drives one react-native-video view to the requested state through ref commands.
 // A source always loads paused, one at a time, and is positioned and resumed once it has loaded.
 // Commands sent to a view that is not mounted yet are lost, and events do not say which source they belong to.
+import { MS_PER_SECOND } from '#core/format-duration.js'
 import { createPlaybackToggle } from '#platform/audio-player/playback-toggle.js'
 import { createFileUrl } from '#platform/file-url.js'
 
-const MS_PER_SECOND = 1000
 const SEEK_TOLERANCE_MS = 250
 
 function convertSecondsToMs (seconds) {

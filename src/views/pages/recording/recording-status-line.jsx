@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { MS_PER_MINUTE } from '#core/format-duration.js'
 import { selectTimeLeftMs } from '#core/recorder/meter-slice.js'
 import { selectIsRecordingActive, selectRecorder } from '#core/recorder/slice.js'
 import { Icon } from '#views/components/icon.jsx'
@@ -9,7 +10,7 @@ import { Text } from '#views/components/text.jsx'
 import { formatLongDuration } from '#views/formatting/durations.js'
 import { SPACING } from '#views/styles/layout.js'
 
-const LOW_TIME_LEFT_MS = 10 * 60 * 1000
+const LOW_TIME_LEFT_MS = 10 * MS_PER_MINUTE
 
 const WARNINGS = {
   callActive: { icon: 'phone-outline', message: 'Can’t resume during a call. Tap Resume when it has ended.' },
