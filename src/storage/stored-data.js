@@ -44,8 +44,7 @@ export async function loadStoredData (fileSystem) {
   const directoryIds = await listRecordingIds(fileSystem, RECORDINGS_DIRECTORY)
   const trashedIds = await listRecordingIds(fileSystem, TRASH_DIRECTORY)
 
-  // The data directory is created on its own, because mkdir also renews its exclusion from backups on iOS.
-  await fileSystem.mkdir(fileSystem.dataDirectory)
+  // On iOS, mkdir also renews the exclusion of the data directory from backups, so it runs at every launch.
   for (const directory of [RECORDINGS_DIRECTORY, TEMPORARY_DIRECTORY, TRASH_DIRECTORY]) {
     await fileSystem.mkdir(resolveDataPath(fileSystem, directory))
   }
