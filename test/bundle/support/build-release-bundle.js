@@ -32,6 +32,8 @@ export async function buildReleaseBundle ({ platformName, outputDirectory }) {
     '--entry-file', 'index.js',
     '--dev', 'false',
     '--minify', 'false',
+    // As in the Xcode and Gradle builds. Metro's cache can hold the output of an earlier Babel configuration.
+    '--reset-cache',
     '--bundle-output', bundlePath,
     '--sourcemap-output', sourceMapPath,
     '--assets-dest', outputDirectory
