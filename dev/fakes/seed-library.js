@@ -40,6 +40,11 @@ export function createRecording (overrides = {}) {
   }
 }
 
+/** Makes seedLibrary write the row and an empty directory. */
+export function omitFiles (recording) {
+  return { ...recording, omitAudio: true, omitPeaks: true, framePeaks: '' }
+}
+
 async function writeJoinedAudio ({ fileSystem, outputPath, audio }) {
   const segmentPath = `${fileSystem.cacheDirectory}/seed.aac`
   await fileSystem.writeFile(segmentPath, btoa(audio), 'base64')

@@ -2,7 +2,7 @@ import { deleteRequested } from '#core/deletion/slice.js'
 import { jobProgressChanged } from '#core/jobs/slice.js'
 import { selectionChanged } from '#core/list/slice.js'
 import { playerOpened } from '#core/player/slice.js'
-import { createRecording } from '#dev/fakes/seed-library.js'
+import { createRecording, omitFiles } from '#dev/fakes/seed-library.js'
 import { SAMPLE_RECORDINGS } from '#dev/scenarios/sample-recordings.js'
 
 const [INTERVIEW, LECTURE, CHORUS, CALL_NOTES] = SAMPLE_RECORDINGS
@@ -12,7 +12,6 @@ const LARGE_LIBRARY_COUNT = 10_000
 const LECTURE_INTERVAL_MS = 28_800_000
 
 // The Library opens no audio file, so only a recording that plays needs one.
-const omitFiles = recording => ({ ...recording, omitAudio: true, omitPeaks: true, framePeaks: '' })
 const LISTED_RECORDINGS = SAMPLE_RECORDINGS.map(omitFiles)
 const PLAYABLE_RECORDINGS = [{ ...INTERVIEW, lastPositionMs: INTERVIEW_POSITION_MS }, ...LISTED_RECORDINGS.slice(1)]
 const RECORDINGS_WITH_DAMAGE = LISTED_RECORDINGS.with(2, { ...omitFiles(CHORUS), filePath: null, status: 'damaged', durationMs: 0 })

@@ -214,29 +214,47 @@ describe('on a full disk', () => {
   })
 })
 
-test('a 170 MB recording stopped with 19 MB free is saved, plays, and is joined once space is freed', async () => {
-  const app = await renderApp({
-    recordings: [createRecording({ name: 'Old', durationMs: 1000 })],
-    settings: { qualityPreset: 'max', sampleRateHz: 48000 },
-    serviceOptions: { recorder: { isPadded: true } },
-    beforeLaunch: ({ services }) => services.fileSystem.setAvailableBytes(190_000_000)
+describe('a 170 MB recording that stops with 19 MB free', () => {
+  async function recordUntilDiskIsFull () {
+    const app = await renderApp({
+      recordings: [createRecording({ name: 'Old', durationMs: 1000 })],
+      settings: { qualityPreset: 'max', sampleRateHz: 48000 },
+      serviceOptions: { recorder: { isPadded: true } },
+      beforeLaunch: ({ services }) => services.fileSystem.setAvailableBytes(190_000_000)
+    })
+    await app.pressButton('Record')
+    await app.enterBackground()
+    await app.captureAudio(3 * 3_600_000)
+    await app.enterForeground()
+    await app.pressButton('OK')
+    return app
+  }
+
+  test('is saved as its segments', async () => {
+    const app = await recordUntilDiskIsFull()
+
+    expect(await app.fileSystem.getAvailableBytes()).toBeLessThan(20_000_000)
+    expect(app.readStoredRecordings()[1]).toMatchObject({ status: 'saved', filePath: null })
+    expect(app.readStoredRecordings()[1].sizeBytes).toBeGreaterThanOrEqual(170_000_000)
   })
-  await app.pressButton('Record')
-  await app.enterBackground()
-  await app.captureAudio(3 * 3_600_000)
-  await app.enterForeground()
-  await app.pressButton('OK')
-  expect(await app.fileSystem.getAvailableBytes()).toBeLessThan(20_000_000)
-  expect(app.readStoredRecordings()[1]).toMatchObject({ status: 'saved', filePath: null })
-  expect(app.readStoredRecordings()[1].sizeBytes).toBeGreaterThanOrEqual(170_000_000)
 
-  await app.pressButton('Play')
-  await advanceTime(500)
-  expect(app.services.AudioPlayer.getPositionMs()).toBe(500)
+  test('plays', async () => {
+    const app = await recordUntilDiskIsFull()
 
-  await app.pressButton('Back')
-  await app.openRecording('Old')
-  await runAndSettle(() => app.fileSystem.setAvailableBytes(230_000_000))
-  await deleteOpenRecording(app)
-  expect(app.listAudioFiles()).toEqual([app.readStoredRecordings()[0].filePath])
+    await app.pressButton('Play')
+    await advanceTime(500)
+
+    expect(app.services.AudioPlayer.getPositionMs()).toBe(500)
+  })
+
+  test('is joined once space is freed', async () => {
+    const app = await recordUntilDiskIsFull()
+    await app.pressButton('Back')
+    await app.openRecording('Old')
+
+    await runAndSettle(() => app.fileSystem.setAvailableBytes(230_000_000))
+    await deleteOpenRecording(app)
+
+    expect(app.listAudioFiles()).toEqual([app.readStoredRecordings()[0].filePath])
+  })
 })

@@ -90,7 +90,7 @@ async function launchApp ({ fileSystem, serviceOptions, interceptOperation, befo
 
     /** Kills the process and launches a new one on the same files. Resolves with the new app. */
     relaunch (options) {
-      killProcess()
+      act(killProcess)
       screen.unmount()
       return launchApp({ fileSystem, serviceOptions, dispatchBack, ...options })
     },
